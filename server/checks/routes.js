@@ -1,0 +1,47 @@
+import { liveCheck } from '#rules/schemas';
+import { recordedScan } from '#rules/ticketCode';
+import { judge } from '#rules/verdict';
+import { wireId, wireTime } from '../http/wire.js';
+import { changeTicket, showFacts } from '../tickets/tickets.js';
+import { insertCheck, lockTicket, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
+
+function showCheck(check, ticket, now) {
+  // A check whose sync came first has no verdict of the server's, and consumes nothing now.
+  const result = check.verdict ?? check.conflict ?? check.shown;
+  const shown = { id: check.key, scannedPayload: check.scannedPayload, result, at: wireTime(check.at) };
+  if (result === 'unknown' || !ticket) return shown;
+  return Object.assign(shown, { ticketId: wireId('ticket', ticket.id) }, showFacts(ticket, now), {
+    usedAt: wireTime(check.usedAt) ?? undefined,
+    usedRouteName: check.usedRoute ?? undefined,
+  });
+}
+
+function checkTicket({ store, user, body, now }) {
+  return store.write(async (tx) => {
+    await tx.lock('user', user.id);
+    const first = await selectCheck(tx, { userId: user.id, key: body.id });
+    if (first) return showCheck(first, first.ticketId && (await lockTicket(tx, user, first.ticketId)), now);
+
+    const ticket = await scannedTicket(tx, user, body.scannedPayload);
+    const check = {
+      companyId: user.companyId,
+      userId: user.id,
+      key: body.id,
+      scannedPayload: recordedScan(body.scannedPayload),
+      ticketId: ticket?.id,
+      serviceId: await serviceOfScan(tx, user, body),
+      at: now,
+      verdict: judge(ticket, now),
+      usedAt: ticket?.usedAt,
+      usedServiceId: ticket?.usedServiceId,
+      usedRoute: ticket?.usedRoute,
+    };
+    await insertCheck(tx, check);
+    if (check.verdict === 'valid') await changeTicket(tx, ticket, usedBy(check));
+    return showCheck(check, ticket, now);
+  });
+}
+
+export const checkRoutes = [
+  { method: 'POST', url: '/checks', access: ['conductor'], body: liveCheck, handle: checkTicket },
+];

@@ -1,0 +1,41 @@
+import { Refusal } from '#rules/refusal';
+import { columns, prepared } from '../db/prepared.js';
+
+const selectOutcome = prepared((db, $) =>
+  db
+    .selectFrom('outcomes')
+    .select(['fingerprint', 'recordId', 'refusal'])
+    .where((eb) => eb.and(columns($, 'userId', 'scope', 'key'))),
+);
+
+const upsertOutcome = prepared((db, $) =>
+  db
+    .insertInto('outcomes')
+    .values(columns($, 'userId', 'scope', 'key', 'fingerprint', 'recordId', 'refusal'))
+    .onConflict((row) =>
+      row.columns(['userId', 'scope', 'key']).doUpdateSet(columns($, 'fingerprint', 'refusal')),
+    ),
+);
+
+// The caller of each function here holds the user's lock.
+
+/** The first outcome of `{userId, scope, key}`: `{fingerprint, recordId, refusal}`, or undefined if it is new. */
+export async function recallOutcome(tx, attempt) {
+  const row = await selectOutcome(tx, attempt);
+  return row && { ...row, refusal: row.refusal && new Refusal(...JSON.parse(row.refusal)) };
+}
+
+export function keepOutcome(tx, { userId, scope, key }, { fingerprint, recordId, refusal }) {
+  const stored = refusal && JSON.stringify(refusal.facts ? [refusal.code, refusal.facts] : [refusal.code]);
+  return upsertOutcome(tx, { userId, scope, key, fingerprint, recordId, refusal: stored });
+}
+
+/** Runs work to `{result}`, or to `{refusal}` with nothing of it left. A fault is no outcome, and is thrown. */
+export async function outcomeOf(tx, work) {
+  try {
+    return { result: await tx.savepoint(work) };
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: error };
+    throw error;
+  }
+}
