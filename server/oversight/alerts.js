@@ -1,3 +1,4 @@
+import { DOCUMENT_NOTICE_DAYS } from '#rules/documents';
 import { ALERTS, fillMessage } from '#rules/messages';
 import { dayAt } from '../calendar.js';
 import { page } from '../db/paging.js';
@@ -6,7 +7,7 @@ import { found, rowId, wireId, wireTime } from '../http/wire.js';
 const RANKS = { info: 1, warning: 2, critical: 3 };
 // An acknowledged alert sinks below every open one.
 const ACKNOWLEDGED = 0;
-const DOCUMENT_NOTICE_MS = 30 * 24 * 3_600_000;
+const DOCUMENT_NOTICE_MS = DOCUMENT_NOTICE_DAYS * 24 * 3_600_000;
 
 /** Tells the company's managers. `facts.refusal` becomes the message's reason, and `vehicleId` links a vehicle. */
 export function raiseAlert({ db }, user, kind, { refusal, vehicleId = null, ...facts }, at) {
