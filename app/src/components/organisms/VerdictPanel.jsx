@@ -1,0 +1,117 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { explain } from '../../core/i18n.js';
+import { GAP } from '../../core/theme.js';
+import { layout } from '../../styles/layout.js';
+import { STATUS_TONES, verdictName } from '../../styles/statusTones.js';
+import { Icon } from '../atoms/Icon.jsx';
+import { StatusBadge } from '../atoms/StatusBadge.jsx';
+import { Words } from '../atoms/Words.jsx';
+
+// After this the panel pales, so that an old Valid is not taken for the next passenger's.
+const FRESH_MS = 6000;
+const FLASH_MS = 350;
+
+function linesOf(name, { ticket, at }, format, t) {
+  if (name === 'unknown' || name === 'unverified') return [t(`check.${name}`)];
+  const when = (time) => format.when(time, at);
+  const fare =
+    ticket.fareProduct && `${ticket.fareProduct} · ${t('ticket.passengers', { count: ticket.quantity })}`;
+  const until = ticket.validUntil && t('check.until', { time: when(ticket.validUntil) });
+  if (name === 'valid') return [fare, ticket.routeName, until];
+  if (name === 'expired') {
+    return [
+      ticket.status === 'voided' ? t('status.voided') : t('check.since', { time: when(ticket.validUntil) }),
+      fare,
+    ];
+  }
+  const route = ticket.usedRouteName;
+  return [t(route ? 'check.firstOn' : 'check.first', { time: when(ticket.usedAt), route }), fare, until];
+}
+
+function contentOf(scan, format, t) {
+  if (!scan) return { tone: 'brand', icon: 'scan', word: t('check.ready'), lines: [t('check.hint')] };
+  if (scan.failure)
+    return { tone: 'danger', icon: 'alert', word: t('check.notChecked'), lines: [explain(scan.failure)] };
+  if (!scan.result) return { tone: 'brand', icon: 'clock', word: t('check.checking'), lines: [] };
+  const name = verdictName(scan);
+  return {
+    tone: STATUS_TONES[name],
+    icon: name,
+    word: t(`status.${name}`),
+    lines: linesOf(name, scan, format, t),
+  };
+}
+
+/** The latest scan's verdict, by colour, icon and word. Each new one flashes and bears its number and time. */
+export function VerdictPanel({ scan, routeName, format }) {
+  const { t } = useTranslation();
+  const { tones, colors } = useTheme();
+  const [paled, setPaled] = useState(scan);
+  const [flash] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (!scan?.result) return undefined;
+    flash.setValue(0.5);
+    Animated.timing(flash, {
+      toValue: 0,
+      duration: FLASH_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+    const timer = setTimeout(() => setPaled(scan), FRESH_MS);
+    return () => clearTimeout(timer);
+  }, [scan, flash]);
+
+  const { tone, icon, word, lines } = contentOf(scan, format, t);
+  const fresh = Boolean(scan?.result) && scan !== paled;
+  const [fill, ink] = fresh ? [tones[tone].solid, tones[tone].onSolid] : [tones[tone].tint, tones[tone].ink];
+  const elsewhere = scan?.result === 'valid' && routeName && scan.ticket.routeName !== routeName;
+  const caption = scan && [
+    t('check.serial', scan),
+    format.exactTime(scan.at),
+    scan.offline && t('check.offline'),
+  ];
+
+  return (
+    <View testID="verdict" style={[styles.panel, { backgroundColor: fill }]}>
+      <ScrollView
+        aria-live={Platform.OS === 'web' ? 'assertive' : undefined}
+        contentContainerStyle={[layout.column, styles.content]}
+      >
+        <View style={layout.row}>
+          <Icon name={icon} color={ink} size={44} />
+          <Words
+            testID="verdict-word"
+            size={word.length > 14 ? 'heading' : 'display'}
+            color={ink}
+            maxFontSizeMultiplier={1.4}
+            style={layout.fill}
+          >
+            {word}
+          </Words>
+        </View>
+        {lines.filter(Boolean).map((line, index) => (
+          <Words key={index} size={index === 0 && scan?.ticket ? 'title' : 'body'} color={ink}>
+            {line}
+          </Words>
+        ))}
+        {elsewhere ? <StatusBadge tone="warning" label={t('check.otherRoute')} style={styles.flag} /> : null}
+        <Words size="small" color={ink} style={styles.caption}>
+          {caption?.filter(Boolean).join(' · ')}
+        </Words>
+      </ScrollView>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.flash, { opacity: flash, backgroundColor: colors.surface }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { minHeight: 168, maxHeight: '60%' },
+  content: { flexGrow: 1, gap: 2, paddingVertical: 8, paddingHorizontal: GAP },
+  flag: { alignSelf: 'flex-start' },
+  caption: { marginTop: 'auto' },
+  flash: { pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+import { cameraAccess, openPhoneSettings } from '../../services/device/camera.js';
+
+/** The camera while its screen is shown. `state` is "waiting", "granted", "refused", "blocked" or "missing". */
+export function useCamera() {
+  const focused = useIsFocused();
+  const [state, setState] = useState('waiting');
+  const [torch, setTorch] = useState(false);
+  const look = useCallback((ask) => cameraAccess({ ask }).then(setState, () => setState('missing')), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      look(true);
+      // The user may come back from allowing it in the phone's settings.
+      const subscription = AppState.addEventListener('change', (next) => next === 'active' && look(false));
+      return () => {
+        subscription.remove();
+        setTorch(false);
+      };
+    }, [look]),
+  );
+
+  return {
+    state: focused ? state : 'waiting',
+    torch,
+    toggleTorch: () => setTorch(!torch),
+    onBroken: useCallback(() => setState('missing'), []),
+    mend: state === 'blocked' ? openPhoneSettings : () => look(true),
+  };
+}

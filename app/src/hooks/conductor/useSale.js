@@ -1,0 +1,54 @@
+import { useCallback, useState } from 'react';
+import { CASH, likelyTenders } from '@fleet-ticketing/rules/cash';
+import { MAX_AMOUNT, readAmount } from '@fleet-ticketing/rules/money';
+import { MAX_QUANTITY } from '@fleet-ticketing/rules/sale';
+import { useCompany } from '../useFormat.js';
+import { usePreference } from '../usePreference.js';
+import { useWork } from '../useWork.js';
+
+const EMPTY = { picked: null, quantity: 1, tendered: null, failure: null };
+
+/** The sale that the conductor is putting together. Only a sold ticket clears it; a refusal leaves it as it is. */
+export function useSale({ fares, session, assignment }) {
+  const { desk } = useWork();
+  const { paymentMethods } = useCompany();
+  const [lastMethod, chooseMethod] = usePreference('paymentMethod');
+  const [draft, setDraft] = useState(EMPTY);
+  const change = useCallback((changes) => setDraft((old) => ({ ...old, failure: null, ...changes })), []);
+
+  const method = paymentMethods.includes(lastMethod) ? lastMethod : paymentMethods[0];
+  const fare = fares?.find(({ name }) => name === draft.picked?.name);
+  const price = fare ? readAmount(fare.price) : 0;
+  const total = price * draft.quantity;
+  const tenders = fare && method === CASH ? likelyTenders(total) : [];
+  const tendered = tenders.includes(draft.tendered) ? draft.tendered : null;
+  const priceChanged = Boolean(fare) && fare.price !== draft.picked.price;
+
+  async function confirm() {
+    const request = { sessionId: session.id, assignmentId: assignment?.id, paymentMethod: method };
+    if (draft.failure) change({});
+    await desk
+      .sell({ ...request, fareProduct: fare.name, unitPrice: fare.price, quantity: draft.quantity })
+      // A new price has a notice of its own.
+      .catch((failure) => failure.code !== 'price_changed' && change({ failure }));
+  }
+
+  return {
+    fare,
+    total,
+    tenders,
+    tendered,
+    method,
+    paymentMethods,
+    quantity: draft.quantity,
+    failure: draft.failure,
+    maxQuantity: fare ? Math.min(MAX_QUANTITY, Math.floor(MAX_AMOUNT / price)) : MAX_QUANTITY,
+    oldPrice: priceChanged ? draft.picked.price : null,
+    pick: useCallback((picked) => change({ picked }), [change]),
+    setQuantity: (quantity) => change({ quantity }),
+    tender: (amount) => change({ tendered: amount === tendered ? null : amount }),
+    chooseMethod,
+    confirm,
+    clear: () => setDraft(EMPTY),
+  };
+}

@@ -1,0 +1,75 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { stayAwake } from '../../services/device/display.js';
+import { signal } from '../../services/device/signals.js';
+import { createScanGate, newestTyped } from '../../services/tickets/scanGate.js';
+import { verdictName } from '../../styles/statusTones.js';
+import { useWork } from '../useWork.js';
+
+const AFTER_VERDICT_MS = 120;
+
+/** The Check screen's scans: `onSeen` takes the camera's reports, and `onTyped` a typed code. */
+export function useScanner(assignment) {
+  const { t } = useTranslation();
+  const { checker } = useWork();
+  const [isNewScan] = useState(createScanGate);
+  // In a browser the camera keeps the first handler that it was given, so the handlers never change.
+  const active = useRef(assignment);
+  useEffect(() => void (active.current = assignment));
+
+  useFocusEffect(
+    useCallback(() => {
+      const letSleep = stayAwake('check');
+      const unwatch = checker.store.subscribe(({ latest }) => {
+        if (!latest.result) return;
+        const name = verdictName(latest);
+        const passengers = name === 'valid' ? t('ticket.passengers', { count: latest.ticket.quantity }) : '';
+        signal(name, `${t(`status.${name}`)}. ${passengers}`);
+      });
+      return () => {
+        letSleep();
+        unwatch();
+        checker.leave();
+      };
+    }, [checker, t]),
+  );
+
+  const onSeen = useCallback(
+    (text) => text && isNewScan(text, Date.now(), checker.isBusy()) && checker.check(text, active.current),
+    [checker, isNewScan],
+  );
+  const onTyped = useCallback(
+    (text) => text.trim() && checker.check(newestTyped(text), active.current),
+    [checker],
+  );
+  return { onSeen, onTyped };
+}
+
+/** The scans so far. Only what shows them subscribes, so that a verdict redraws nothing else. */
+export const useScans = (select) => useStore(useWork().checker.store, select);
+
+/** How many tickets the cache holds, and when the service's feed was last read to its end. */
+export function useCacheState(serviceId) {
+  const { count, feeds } = useStore(useWork().cache.store);
+  return { count, at: feeds[serviceId]?.at ?? null };
+}
+
+/** The last few scans and the counts. They follow a moment behind, so that the verdict is painted first. */
+export function useRecentScans() {
+  const { store } = useWork().checker;
+  const [scans, setScans] = useState(store.getState);
+  useEffect(() => {
+    let timer;
+    const unwatch = store.subscribe((state) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setScans(state), AFTER_VERDICT_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unwatch();
+    };
+  }, [store]);
+  return scans;
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { prepareDecoder } from '../../services/device/decoder';
+import { preparePrinter } from '../../services/device/printer';
+import { prepareSignals } from '../../services/device/signals.js';
+import { useOnline, useWork } from '../useWork.js';
+import { useDuty } from './useDuty.js';
+
+// Late enough not to compete with the first screen.
+const PREPARE_AFTER_MS = 1000;
+const ROSTER_EVERY_MS = 5 * 60_000;
+
+/** Keeps the phone ready to check tickets and show sales with no network, whichever screen is open. */
+export function useTicketFeed() {
+  const { feed, reads } = useWork();
+  const online = useOnline();
+  const { active, session } = useDuty({ always: true, everyMs: ROSTER_EVERY_MS });
+  const [serviceId, sessionId] = [active?.serviceId, session?.id];
+
+  useEffect(() => {
+    feed.follow(serviceId);
+    return () => void feed.follow(null);
+  }, [feed, serviceId]);
+
+  useEffect(() => {
+    if (sessionId) for (const name of ['sales', 'movements']) reads.warm(name, { id: sessionId });
+  }, [reads, sessionId]);
+
+  useEffect(() => {
+    if (!online) return undefined;
+    const timer = setTimeout(
+      () => [prepareDecoder, prepareSignals, preparePrinter].forEach((go) => go()),
+      PREPARE_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [online]);
+}

@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useWork } from './useWork.js';
+
+/** The state of a sale, booking or payment that is made exactly once, with `submit`, `reset` and `resolveDoubt`. */
+export function useAttempt(name) {
+  const attempts = useWork().attempts[name];
+  const state = useStore(attempts.store);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) attempts.seen();
+  }, [attempts, focused, state.phase]);
+
+  const { submit, reset, resolveDoubt } = attempts;
+  return { ...state, submit, reset, resolveDoubt, outcome: () => attempts.store.getState() };
+}

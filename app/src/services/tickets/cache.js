@@ -1,0 +1,124 @@
+import { createStore } from 'zustand/vanilla';
+import { KEPT_AFTER_EXPIRY_MS } from '@fleet-ticketing/rules/verdict';
+import { packRows, unpackRows } from './cacheRows.js';
+
+const PREFIX = 'tickets:';
+const CURSORS = `${PREFIX}cursors`;
+// A shard is about 50 kB: far below the 2 MB that Android can read back, and quick to write after each change.
+const NUMBERS_PER_SHARD = 1024;
+/** About 4 MB, which leaves the queue room even in a browser. Past it, the tickets that expire first go. */
+export const MAX_TICKETS = 75_000;
+const PRUNE_EVERY_MS = 10 * 60_000;
+const CURSOR_LIFE_MS = 7 * 24 * 3_600_000;
+const SAVE_DELAY_MS = 300;
+
+const shardOf = (number) => Math.floor(number / NUMBERS_PER_SHARD);
+
+/**
+ * The tickets that this phone can judge offline, by number. It holds a digest of each code, never the code.
+ * State: `count`, and `feeds`: for each service its `cursor`, and `at`, when the feed was last read to its end.
+ */
+export function createTicketCache({ shelf, clock }) {
+  const store = createStore(() => ({ count: 0, feeds: {} }));
+  const shards = new Map();
+  const dirty = new Set();
+  let edition = shelf.edition();
+  let count = 0;
+  let prunedAt = 0;
+  let saving = Promise.resolve();
+  let saveTimer = null;
+
+  const get = (number) => shards.get(shardOf(number))?.get(number);
+  const all = () => [...shards.values()].flatMap((shard) => [...shard.values()]);
+
+  function set(ticket) {
+    const index = shardOf(ticket.number);
+    const shard = shards.get(index) ?? shards.set(index, new Map()).get(index);
+    if (!shard.has(ticket.number)) count += 1;
+    shard.set(ticket.number, ticket);
+    dirty.add(index);
+  }
+
+  function remove({ number }) {
+    shards.get(shardOf(number)).delete(number);
+    dirty.add(shardOf(number));
+    count -= 1;
+  }
+
+  function prune() {
+    const now = clock.now();
+    if (count <= MAX_TICKETS && Math.abs(now - prunedAt) < PRUNE_EVERY_MS) return;
+    prunedAt = now;
+    for (const ticket of all()) if (ticket.validUntil < now - KEPT_AFTER_EXPIRY_MS) remove(ticket);
+    if (count <= MAX_TICKETS) return;
+    const byExpiry = all().sort((a, b) => a.validUntil - b.validUntil);
+    byExpiry.slice(0, count - MAX_TICKETS * 0.9).forEach(remove);
+  }
+
+  /** Rows are saved before the cursors, so a cursor on disk never claims rows that are not. */
+  async function write() {
+    if (edition !== shelf.edition()) for (const index of shards.keys()) dirty.add(index);
+    edition = shelf.edition();
+    const { feeds } = store.getState();
+    const indexes = [...dirty];
+    dirty.clear();
+    const isEmpty = (index) => shards.get(index).size === 0;
+    const filled = indexes.filter((index) => !isEmpty(index));
+    const saved = await shelf.save(
+      filled.map((index) => [PREFIX + index, packRows(shards.get(index).values())]),
+      indexes.filter(isEmpty).map((index) => PREFIX + index),
+    );
+    if (saved) await shelf.save([[CURSORS, feeds]]);
+    else for (const index of indexes) dirty.add(index);
+  }
+
+  function save() {
+    clearTimeout(saveTimer);
+    saveTimer = null;
+    return (saving = saving.then(write));
+  }
+
+  /** Takes tickets in. A reply can overtake a feed page, so an older version never replaces a newer. */
+  function put(tickets) {
+    for (const ticket of tickets) {
+      const known = get(ticket.number);
+      if (!known || known.version < ticket.version || known.digest !== ticket.digest) set(ticket);
+    }
+    // Saving waits a moment, to stay out of the way of the QR or verdict that is being painted.
+    saveTimer ??= setTimeout(save, SAVE_DELAY_MS);
+  }
+
+  return {
+    store,
+    get,
+    all,
+    put,
+    save,
+
+    async load() {
+      const entries = new Map(await shelf.entries(PREFIX));
+      const feeds = Object.entries(entries.get(CURSORS) ?? {});
+      entries.delete(CURSORS);
+      for (const packed of entries.values()) unpackRows(packed).forEach(set);
+      dirty.clear();
+      const recent = feeds.filter(([, { at }]) => at === null || clock.now() - at < CURSOR_LIFE_MS);
+      store.setState({ count, feeds: Object.fromEntries(recent) });
+    },
+
+    /** Takes a page of a service's feed in. */
+    advance(serviceId, tickets, { cursor, more }) {
+      put(tickets);
+      prune();
+      const { feeds } = store.getState();
+      const at = more ? (feeds[serviceId]?.at ?? null) : clock.now();
+      store.setState({ count, feeds: { ...feeds, [serviceId]: { cursor, at } } });
+    },
+
+    /** Marks a ticket that this phone admitted, until the feed brings the server's word on it. */
+    spend(number, use) {
+      if (get(number)?.status === 'valid') set({ ...get(number), ...use, status: 'used' });
+    },
+
+    close: () => clearTimeout(saveTimer),
+  };
+}

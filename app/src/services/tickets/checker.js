@@ -1,0 +1,179 @@
+import { createStore } from 'zustand/vanilla';
+import { digestCode, readCode, recordedScan, writeCode } from '@fleet-ticketing/rules/ticketCode';
+import { judge } from '@fleet-ticketing/rules/verdict';
+import { cachedTicket } from './cacheRows.js';
+import { CHECK, firstUseIn, isAdmission, isUnanswered } from './scans.js';
+
+/** How long a well-formed code that the cache lacks waits for the server. */
+export const UNCACHED_WAIT_MS = 3000;
+const RECENT = 5;
+
+function within(ms, promise, onLate) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(onLate()), ms);
+    promise.then(resolve).finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Turns scans into verdicts, one at a time: the server's if it is quick, and otherwise the cache's.
+ *
+ * State: `latest` and `recent` scans, each `{serial, at, number}` with `{result, ticket, unverified, offline}` once
+ * it is decided, or `failure` if it could not be stored; `count` of scans, and `admitted` passengers.
+ */
+export function createChecker({
+  api,
+  cache,
+  queue,
+  clock,
+  connection,
+  newId,
+  uncachedWaitMs = UNCACHED_WAIT_MS,
+}) {
+  const store = createStore(() => ({ latest: null, recent: [], count: 0, admitted: 0 }));
+  let turn = Promise.resolve();
+  let waiting = 0;
+  /** The scan that reads "unverified" on screen while its answer may still come. */
+  let lingering = null;
+
+  function inTurn(step) {
+    waiting += 1;
+    const done = turn.then(step).finally(() => (waiting -= 1));
+    turn = done.catch(() => {});
+    return done;
+  }
+
+  function show({ serial, at, number }, verdict) {
+    const latest = { serial, at, number, ...verdict };
+    store.setState(({ recent, admitted }) => ({
+      latest,
+      count: serial,
+      recent: verdict?.result
+        ? [latest, ...recent.filter((old) => old.serial !== serial)].slice(0, RECENT)
+        : recent,
+      admitted: admitted + (verdict?.result === 'valid' ? verdict.ticket.quantity : 0),
+    }));
+  }
+
+  const earlierScans = ({ id, scannedPayload }) =>
+    queue.operations().filter((one) => one.payload.scannedPayload === scannedPayload && one.id !== id);
+
+  /** The cache's verdict, with this phone's own admissions laid over it. */
+  function judgeHere(scan, admission) {
+    const cached = scan.code && cache.get(scan.number);
+    if (!cached && admission) return { result: 'used', ticket: firstUseIn(admission), offline: true };
+    if (!cached) return { result: 'unknown', unverified: Boolean(scan.code) };
+    if (cached.digest !== digestCode(scan.code)) return { result: 'unknown' };
+    const spent = admission && cached.status === 'valid';
+    const ticket = spent ? { ...cached, ...firstUseIn(admission), status: 'used' } : cached;
+    return { result: judge(ticket, scan.at), ticket, offline: true };
+  }
+
+  function shouldAsk(scan, admission, here) {
+    const { linked, online, slow } = connection.store.getState();
+    if (!scan.code || admission?.state === 'pending') return false;
+    return here.unverified ? linked : online && !slow;
+  }
+
+  /** The scan as the queue holds it. */
+  function recordOf({ scannedPayload, assignment, number }, result, note) {
+    return {
+      payload: { scannedPayload, result, assignmentId: assignment?.id },
+      note: { number, routeName: assignment?.routeName, ...note },
+    };
+  }
+
+  /** The server's answer, or null. An earlier lost reply may hold this ticket, so that scan goes first. */
+  async function ask(scan) {
+    const unsent = () => earlierScans(scan).some((one) => one.state === 'pending' && isUnanswered(one));
+    if (unsent()) await queue.send();
+    if (unsent()) return null;
+    const { id, scannedPayload, assignment } = scan;
+    return api.check({ id, scannedPayload, assignmentId: assignment?.id }).catch(() => null);
+  }
+
+  async function showAnswer(scan, answer) {
+    const { result, ticketId } = answer;
+    const facts =
+      result === 'valid'
+        ? { ...answer, usedAt: answer.at, usedRouteName: scan.assignment?.routeName }
+        : answer;
+    const ticket = ticketId && cachedTicket(ticketId, digestCode(scan.code), facts);
+    const record = recordOf(scan, result, { asked: true, answered: true });
+    const saved = await queue.amend(scan.id, { ...record, state: 'confirmed', settledAt: clock.now() });
+    // Storage still says that nothing was shown. A sync now keeps a restart from giving the ticket back.
+    if (!saved) await queue.amend(scan.id, { state: 'pending' });
+    show(scan, { result, ticket });
+    if (ticket) cache.put([ticket]);
+    queue.release(scan.id);
+  }
+
+  function stopLingering() {
+    if (lingering) queue.release(lingering.id);
+    lingering = null;
+  }
+
+  function awaitLateAnswer(scan, asking) {
+    lingering = scan;
+    asking.then((answer) =>
+      inTurn(async () => {
+        if (lingering !== scan) return;
+        if (answer) await showAnswer(scan, answer);
+        stopLingering();
+      }),
+    );
+  }
+
+  async function decide(scan) {
+    const admission = earlierScans(scan).filter(isAdmission).at(-1);
+    const here = judgeHere(scan, admission);
+    const queued = { id: scan.id, at: scan.at, kind: CHECK };
+    if (!shouldAsk(scan, admission, here)) {
+      await queue.add({ ...queued, ...recordOf(scan, here.result) });
+      return show(scan, here);
+    }
+
+    // Until a verdict is on screen the record says "unknown", so that a scan cut short by a kill admits nobody.
+    await queue.add({ ...queued, ...recordOf(scan, 'unknown', { asked: true }) }, { hold: true });
+    const asking = ask(scan);
+    show(scan);
+    const answer = await within(
+      here.unverified ? uncachedWaitMs : connection.quickMs,
+      asking,
+      connection.markSlow,
+    );
+    if (answer) return showAnswer(scan, answer);
+    if (here.unverified) awaitLateAnswer(scan, asking);
+    else await queue.amend(scan.id, recordOf(scan, here.result, { asked: true }));
+    show(scan, here);
+    if (!here.unverified) queue.release(scan.id);
+  }
+
+  return {
+    store,
+    isBusy: () => waiting > 0,
+
+    /** Checks a scanned or typed text on the active assignment, and resolves to the scan as it was shown. */
+    check: (text, assignment) =>
+      inTurn(async () => {
+        stopLingering();
+        const code = readCode(text);
+        const scannedPayload = code ? writeCode(code) : recordedScan(text);
+        const serial = store.getState().count + 1;
+        const scan = {
+          id: newId(),
+          serial,
+          at: clock.now(),
+          code,
+          number: code?.number,
+          scannedPayload,
+          assignment,
+        };
+        await decide(scan).catch((failure) => show(scan, { failure }));
+        return store.getState().latest;
+      }),
+
+    /** The verdict has left the screen, so no late answer may replace it. */
+    leave: () => inTurn(stopLingering),
+  };
+}

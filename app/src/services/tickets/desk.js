@@ -1,0 +1,81 @@
+import { digestCode, readCode } from '@fleet-ticketing/rules/ticketCode';
+import { Failure } from '../failure.js';
+import { createAttempts } from '../sync/attempts.js';
+import { cachedTicket } from './cacheRows.js';
+
+/** The conductor's online work: selling, voiding, and opening and closing the session. */
+export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgainMs }) {
+  function remember(ticket) {
+    cache.put([cachedTicket(ticket.id, digestCode(readCode(ticket.qrPayload)), ticket)]);
+    reads.warm('session');
+  }
+
+  /** Lists the ticket at once, so that it can be shown again even if the network goes now. */
+  function onSold(ticket) {
+    remember(ticket);
+    const params = { id: ticket.sessionId };
+    const listed = reads.peek('sales', params);
+    if (!listed) return;
+    const items = [ticket, ...listed.body.items.filter(({ id }) => id !== ticket.id)];
+    reads.put('sales', params, { ...listed.body, items }, listed.askedAt);
+  }
+
+  const sale = createAttempts({
+    name: 'sale',
+    shelf,
+    newId,
+    settleAgainMs,
+    send: (request, key) => api.sell(request, key),
+    settle: (key) => api.settleSale(key),
+    onDone: onSold,
+  });
+
+  return {
+    sale,
+
+    /** Sells, or throws the refusal. What was refused for being out of date is brought up to date. */
+    async sell(request) {
+      try {
+        await sale.submit(request);
+      } catch (failure) {
+        if (failure.code === 'price_changed') {
+          const priced = (fare) => (fare.name === request.fareProduct ? { ...fare, ...failure.facts } : fare);
+          reads.amend('fares', (body) => ({ ...body, items: body.items.map(priced) }));
+        }
+        if (failure.definite) reads.refresh();
+        throw failure;
+      }
+    },
+
+    async voidTicket(id, reason) {
+      await queue.drain();
+      const ticket = await api.voidTicket(id, reason).finally(reads.refresh);
+      reads.amend('sales', (body) => ({
+        ...body,
+        items: body.items.map((old) => (old.id === id ? ticket : old)),
+      }));
+      remember(ticket);
+      return ticket;
+    },
+
+    async openSession(opening) {
+      const session = await api.openSession(opening).catch((failure) => {
+        // After a lost reply, or on another phone, the session may be open already.
+        reads.warm('session');
+        throw failure;
+      });
+      reads.put('session', undefined, { session });
+    },
+
+    /** Closes only when the server has every movement and no sale is in doubt, so that the cash adds up. */
+    async closeSession(id, countedClose) {
+      await sale.resolveDoubt();
+      if (['sending', 'doubt'].includes(sale.store.getState().phase)) throw new Failure('sale_in_doubt');
+      await queue.drain();
+      const session = await api.closeSession(id, countedClose);
+      sale.reset();
+      reads.put('session', undefined, { session: null });
+      return session;
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { createPreferences } from './storage/preferences.js';
+import { createReads } from './storage/reads.js';
+import { createAttempts } from './sync/attempts.js';
+import { createQueue } from './sync/queue.js';
+import { createTicketCache } from './tickets/cache.js';
+import { createChecker } from './tickets/checker.js';
+import { createDesk } from './tickets/desk.js';
+import { createFeed } from './tickets/feed.js';
+import { firstUseIn, isAdmission } from './tickets/scans.js';
+import { createTracker } from './tracking/tracker.js';
+
+/** The name under which a user's things are stored on the phone. */
+export const scopeOf = (user) => `${user.companyId}:${user.id}`;
+
+/**
+ * Everything that belongs to one sign-in, loaded from storage. Nothing in it outlives `close`, so no late reply
+ * or batch reaches the next user of a shared phone.
+ * @param {object} parts `{user, api, shelves, clock, connection, location, newId}`, and `timing` to override waits
+ */
+export async function openWork({ user, shelves, timing, ...given }) {
+  const common = { ...given, ...timing };
+  const { api, connection } = common;
+  const shelf = shelves.kept(scopeOf(user));
+  const cacheShelf = shelves.cache(scopeOf(user));
+
+  const preferences = createPreferences(shelf);
+  const reads = createReads({ ...common, shelf: cacheShelf });
+  const cache = createTicketCache({ ...common, shelf: cacheShelf });
+
+  async function onAnswered(operations) {
+    const admissions = operations.filter(isAdmission);
+    for (const admission of admissions) cache.spend(admission.note.number, firstUseIn(admission));
+    if (admissions.length > 0) await cache.save();
+  }
+
+  const queue = createQueue({ ...common, shelf, onAnswered });
+  const parts = { ...common, shelf, reads, cache, queue };
+  const [feed, checker, desk, tracker] = [createFeed, createChecker, createDesk, createTracker].map((make) =>
+    make(parts),
+  );
+  const counterAttempts = (name, send, settle) =>
+    createAttempts({ ...parts, name, send, settle, onDone: reads.refresh });
+  const attempts = {
+    sale: desk.sale,
+    booking: counterAttempts('booking', api.book, api.settleBooking),
+    payment: counterAttempts('payment', api.pay, api.settlePayment),
+  };
+
+  await Promise.all(
+    [preferences, reads, cache, queue, ...Object.values(attempts)].map((part) => part.load()),
+  );
+  tracker.start();
+
+  /** Takes up whatever waits: at the start, when the network returns, and when the app comes back to the front. */
+  function catchUp() {
+    queue.send();
+    feed.pull();
+    reads.refresh();
+    for (const attempt of Object.values(attempts)) attempt.resolveDoubt();
+  }
+
+  const unwatch = connection.store.subscribe((state, before) => state.online && !before.online && catchUp());
+
+  async function close() {
+    unwatch();
+    feed.follow(null);
+    const stopped = tracker.close();
+    for (const part of [queue, cache, cacheShelf, reads, ...Object.values(attempts)]) part.close();
+    await stopped;
+  }
+
+  return { api, preferences, reads, cache, queue, feed, checker, desk, tracker, attempts, catchUp, close };
+}

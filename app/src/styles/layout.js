@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../core/theme.js';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** The column of a screen, which stays readable on a tablet. */
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: GAP, gap: GAP },
+  stack: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  bold: { fontWeight: 'bold' },
+  centred: { textAlign: 'center' },
+  hidden: { display: 'none' },
+});
