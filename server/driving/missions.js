@@ -4,7 +4,10 @@ import { found, rowId, wireId, wireTime } from '../http/wire.js';
 
 export const UNDER_WAY = STAGES.slice(1, -1);
 
-/** A driver's missions of the day that holds `at`, with earlier ones that are still under way. */
+// A mission set for 23:50 must still be there to start at ten past midnight.
+const LATE_START_MS = 6 * 3_600_000;
+
+/** A driver's missions of the day that holds `at`, with earlier ones that are under way or only just due. */
 export function missionsOfDay({ db }, user, at) {
   const { from, until } = spanOf('day', dayAt(at, user.timeZone), user.timeZone);
   return db
@@ -14,7 +17,7 @@ export function missionsOfDay({ db }, user, at) {
     .select('plate')
     .where('driverId', '=', user.id)
     .where('scheduledAt', '<', until)
-    .where((eb) => eb('scheduledAt', '>=', from).or('stage', 'in', UNDER_WAY))
+    .where((eb) => eb('scheduledAt', '>=', Math.min(from, at - LATE_START_MS)).or('stage', 'in', UNDER_WAY))
     .orderBy('scheduledAt')
     .orderBy('missions.id')
     .execute();

@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useOnScreen } from './useOnScreen.js';
 import { useWork } from './useWork.js';
 
 /** The state of a sale, booking or payment that is made exactly once, with `submit`, `reset` and `resolveDoubt`. */
 export function useAttempt(name) {
   const attempts = useWork().attempts[name];
   const state = useStore(attempts.store);
-  const focused = useIsFocused();
+  const onScreen = useOnScreen();
   useEffect(() => {
-    if (focused) attempts.seen();
-  }, [attempts, focused, state.phase]);
+    if (onScreen) attempts.seen();
+  }, [attempts, onScreen, state.phase]);
 
   const { submit, reset, resolveDoubt } = attempts;
   return { ...state, submit, reset, resolveDoubt, outcome: () => attempts.store.getState() };

@@ -12,12 +12,16 @@ export function useLifecycle() {
     restore().then(refreshAccount);
     let leftAt = null;
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'background') leftAt = Date.now();
+      if (state === 'background') {
+        leftAt = Date.now();
+        useSignInStore.setState({ inFront: false });
+      }
       if (state !== 'active') return;
       const { work } = useSignInStore.getState();
       // The distance counts either way, so that setting the clock back opens no lock.
       const longAway = leftAt !== null && Math.abs(Date.now() - leftAt) > RELOCK_AFTER_MS;
       if (longAway && work?.preferences.store.getState().biometric) useSignInStore.setState({ locked: true });
+      useSignInStore.setState({ inFront: true });
       leftAt = null;
       refreshAccount();
       work?.catchUp();

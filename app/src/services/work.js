@@ -1,6 +1,7 @@
 import { createPreferences } from './storage/preferences.js';
 import { createReads } from './storage/reads.js';
 import { createAttempts } from './sync/attempts.js';
+import { bearingOn } from './sync/overlays.js';
 import { createQueue } from './sync/queue.js';
 import { createTicketCache } from './tickets/cache.js';
 import { createChecker } from './tickets/checker.js';
@@ -8,6 +9,9 @@ import { createDesk } from './tickets/desk.js';
 import { createFeed } from './tickets/feed.js';
 import { firstUseIn, isAdmission } from './tickets/scans.js';
 import { createTracker } from './tracking/tracker.js';
+
+// Reads that decide what the phone does, whichever screen is open.
+const STANDING_READS = ['shift', 'missions', 'session'];
 
 /** The name under which a user's things are stored on the phone. */
 export const scopeOf = (user) => `${user.companyId}:${user.id}`;
@@ -27,13 +31,20 @@ export async function openWork({ user, shelves, timing, ...given }) {
   const reads = createReads({ ...common, shelf: cacheShelf });
   const cache = createTicketCache({ ...common, shelf: cacheShelf });
 
-  async function onAnswered(operations) {
+  const readsUnder = (operations) => STANDING_READS.filter((name) => bearingOn(name, operations).length > 0);
+  const isShown = (operation) =>
+    readsUnder([operation]).some((name) => reads.peek(name)?.askedAt <= operation.settledAt);
+
+  async function onAnswered(operations, results) {
+    for (const name of readsUnder(operations)) reads.warm(name);
+    // The shift may have been ended from another phone.
+    if (results.some(({ code }) => code === 'no_consent')) reads.warm('shift');
     const admissions = operations.filter(isAdmission);
     for (const admission of admissions) cache.spend(admission.note.number, firstUseIn(admission));
     if (admissions.length > 0) await cache.save();
   }
 
-  const queue = createQueue({ ...common, shelf, onAnswered });
+  const queue = createQueue({ ...common, shelf, onAnswered, isShown });
   const parts = { ...common, shelf, reads, cache, queue };
   const [feed, checker, desk, tracker] = [createFeed, createChecker, createDesk, createTracker].map((make) =>
     make(parts),
@@ -56,6 +67,7 @@ export async function openWork({ user, shelves, timing, ...given }) {
     queue.send();
     feed.pull();
     reads.refresh();
+    if (user.roles.includes('driver')) reads.warm('shift');
     for (const attempt of Object.values(attempts)) attempt.resolveDoubt();
   }
 
@@ -65,7 +77,7 @@ export async function openWork({ user, shelves, timing, ...given }) {
     unwatch();
     feed.follow(null);
     const stopped = tracker.close();
-    for (const part of [queue, cache, cacheShelf, reads, ...Object.values(attempts)]) part.close();
+    for (const part of [checker, queue, cache, cacheShelf, reads, ...Object.values(attempts)]) part.close();
     await stopped;
   }
 

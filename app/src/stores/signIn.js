@@ -16,7 +16,13 @@ const SIGNED_OUT = { user: null, work: null, locked: false, reopened: false };
  * Who is signed in, and `work`: that sign-in's API client, queue and caches.
  * `reopened` marks a sign-in taken up from storage, and `expired` holds the e-mail of one that the server ended.
  */
-export const useSignInStore = create(() => ({ ready: false, failure: null, expired: null, ...SIGNED_OUT }));
+export const useSignInStore = create(() => ({
+  ready: false,
+  failure: null,
+  expired: null,
+  inFront: true,
+  ...SIGNED_OUT,
+}));
 const { getState, setState } = useSignInStore;
 
 async function enter(user, token, reopened) {

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { layout } from '../../styles/layout.js';
+import { AboveKeyboard } from '../atoms/AboveKeyboard.jsx';
 import { Words } from '../atoms/Words.jsx';
 
 /** A sheet that rises over the screen, and stays above the keyboard. `onDismiss` is the phone's back button too. */
@@ -9,7 +10,7 @@ export function Sheet({ title, onDismiss, children }) {
   return (
     <Portal>
       <Modal visible onDismiss={onDismiss} style={styles.modal} contentContainerStyle={styles.holder}>
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.keyboard}>
+        <AboveKeyboard style={styles.keyboard}>
           <View role="dialog" aria-label={title} style={[styles.sheet, { backgroundColor: colors.surface }]}>
             <ScrollView
               contentContainerStyle={[layout.column, styles.content]}
@@ -21,7 +22,7 @@ export function Sheet({ title, onDismiss, children }) {
               {children}
             </ScrollView>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </Modal>
     </Portal>
   );
@@ -30,7 +31,7 @@ export function Sheet({ title, onDismiss, children }) {
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end' },
   holder: { flex: 1, pointerEvents: 'box-none' },
-  keyboard: { flex: 1, justifyContent: 'flex-end', paddingTop: 24 },
+  keyboard: { justifyContent: 'flex-end', paddingTop: 24 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
   content: { padding: 16 },
 });

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { layout } from '../../styles/layout.js';
+import { AboveKeyboard } from '../atoms/AboveKeyboard.jsx';
 import { BrandMark } from '../atoms/BrandMark.jsx';
 import { Words } from '../atoms/Words.jsx';
 
@@ -8,7 +9,7 @@ import { Words } from '../atoms/Words.jsx';
 export function AuthColumn({ title, text, children }) {
   const { colors } = useTheme();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.surface }]}>
+    <AboveKeyboard style={{ backgroundColor: colors.surface }}>
       <ScrollView contentContainerStyle={[layout.column, styles.column]} keyboardShouldPersistTaps="handled">
         <BrandMark />
         <Words role="heading" size="heading" centred color={colors.primary}>
@@ -21,7 +22,7 @@ export function AuthColumn({ title, text, children }) {
         ) : null}
         {children}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

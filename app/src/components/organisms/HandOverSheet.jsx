@@ -30,7 +30,7 @@ export function HandOverSheet({ step, booking, vehicles, format, ...sheet }) {
       schema={schemas[step]}
       initial={{ ...start, bookingId: booking.id, fuel: '', damageNotes: '' }}
       fields={[
-        leaving && !booking.vehicleId && vehicleField,
+        leaving && vehicleField,
         { name: 'mileageKm', label: t('rental.mileage'), type: 'number' },
         { name: 'fuel', label: t('rental.fuel'), type: 'choice', options: EIGHTHS },
         { name: 'damageNotes', label: t(leaving ? 'rental.damage' : 'rental.newDamage'), type: 'note' },

@@ -15,7 +15,7 @@ export function VehiclePicker({ vehicles, value, none, onChange }) {
       label={t('vehicle.title')}
       searchLabel={t('booking.findVehicle')}
       options={options.filter(({ label }) => bare(label).includes(bare(search)))}
-      chosen={options.find((option) => option.value === value)}
+      chosen={vehicles.filter(({ id }) => id === value).map(optionOf)[0]}
       none={none}
       onSearch={setSearch}
       onChange={(option) => onChange(option.value)}

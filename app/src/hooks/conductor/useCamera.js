@@ -1,11 +1,12 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { cameraAccess, openPhoneSettings } from '../../services/device/camera.js';
+import { useOnScreen } from '../useOnScreen.js';
 
 /** The camera while its screen is shown. `state` is "waiting", "granted", "refused", "blocked" or "missing". */
 export function useCamera() {
-  const focused = useIsFocused();
+  const onScreen = useOnScreen();
   const [state, setState] = useState('waiting');
   const [torch, setTorch] = useState(false);
   const look = useCallback((ask) => cameraAccess({ ask }).then(setState, () => setState('missing')), []);
@@ -23,7 +24,7 @@ export function useCamera() {
   );
 
   return {
-    state: focused ? state : 'waiting',
+    state: onScreen ? state : 'waiting',
     torch,
     toggleTorch: () => setTorch(!torch),
     onBroken: useCallback(() => setState('missing'), []),

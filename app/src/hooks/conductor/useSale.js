@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { CASH, likelyTenders } from '@fleet-ticketing/rules/cash';
 import { MAX_AMOUNT, readAmount } from '@fleet-ticketing/rules/money';
 import { MAX_QUANTITY } from '@fleet-ticketing/rules/sale';
+import { refreshAccount } from '../../stores/signIn.js';
 import { useCompany } from '../useFormat.js';
 import { usePreference } from '../usePreference.js';
 import { useWork } from '../useWork.js';
@@ -29,8 +30,11 @@ export function useSale({ fares, session, assignment }) {
     if (draft.failure) change({});
     await desk
       .sell({ ...request, fareProduct: fare.name, unitPrice: fare.price, quantity: draft.quantity })
-      // A new price has a notice of its own.
-      .catch((failure) => failure.code !== 'price_changed' && change({ failure }));
+      .catch((failure) => {
+        if (failure.code === 'method_not_enabled') refreshAccount();
+        // A new price has a notice of its own.
+        if (failure.code !== 'price_changed') change({ failure });
+      });
   }
 
   return {

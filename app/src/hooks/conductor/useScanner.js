@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { stayAwake } from '../../services/device/display.js';
 import { signal } from '../../services/device/signals.js';
 import { createScanGate, newestTyped } from '../../services/tickets/scanGate.js';
 import { verdictName } from '../../styles/statusTones.js';
+import { useOnScreen } from '../useOnScreen.js';
 import { useWork } from '../useWork.js';
 
 const AFTER_VERDICT_MS = 120;
@@ -19,22 +19,22 @@ export function useScanner(assignment) {
   const active = useRef(assignment);
   useEffect(() => void (active.current = assignment));
 
-  useFocusEffect(
-    useCallback(() => {
-      const letSleep = stayAwake('check');
-      const unwatch = checker.store.subscribe(({ latest }) => {
-        if (!latest.result) return;
-        const name = verdictName(latest);
-        const passengers = name === 'valid' ? t('ticket.passengers', { count: latest.ticket.quantity }) : '';
-        signal(name, `${t(`status.${name}`)}. ${passengers}`);
-      });
-      return () => {
-        letSleep();
-        unwatch();
-        checker.leave();
-      };
-    }, [checker, t]),
-  );
+  const onScreen = useOnScreen();
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    const letSleep = stayAwake('check');
+    const unwatch = checker.store.subscribe(({ latest }) => {
+      if (!latest.result) return;
+      const name = verdictName(latest);
+      const passengers = name === 'valid' ? t('ticket.passengers', { count: latest.ticket.quantity }) : '';
+      signal(name, `${t(`status.${name}`)}. ${passengers}`);
+    });
+    return () => {
+      letSleep();
+      unwatch();
+      checker.leave();
+    };
+  }, [checker, t, onScreen]);
 
   const onSeen = useCallback(
     (text) => text && isNewScan(text, Date.now(), checker.isBusy()) && checker.check(text, active.current),
@@ -44,7 +44,7 @@ export function useScanner(assignment) {
     (text) => text.trim() && checker.check(newestTyped(text), active.current),
     [checker],
   );
-  return { onSeen, onTyped };
+  return { onScreen, onSeen, onTyped };
 }
 
 /** The scans so far. Only what shows them subscribes, so that a verdict redraws nothing else. */

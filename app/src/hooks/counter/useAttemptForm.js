@@ -16,7 +16,7 @@ export function useAttemptForm(name, doneText) {
       attempt.reset();
       setWanted(true);
     },
-    close: () => setWanted(false),
+    close: () => attempt.phase !== 'sending' && setWanted(false),
     async submit(request) {
       await attempt.submit(request);
       const { phase, recovered } = attempt.outcome();

@@ -19,7 +19,9 @@ export function useBooking(id) {
     vehicles,
     async checkOut(handOver) {
       if (!handOver.vehicleId) throw new Refusal('vehicle_needed');
-      const plate = vehicles.find((vehicle) => vehicle.id === handOver.vehicleId)?.plate ?? booking.plate;
+      const { plate = booking.plate, status } =
+        vehicles.find((vehicle) => vehicle.id === handOver.vehicleId) ?? {};
+      if (status === 'maintenance') throw new Refusal('vehicle_in_maintenance');
       await add('rental.checkOut', handOver, { ...booking, plate });
     },
     async checkIn(handOver) {

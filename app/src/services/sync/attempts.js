@@ -25,12 +25,14 @@ export function createAttempts({
   let settling = null;
   let timer;
   let closed = false;
+  let told = true;
 
   // If this fails, the next start settles the key once more and reports the same outcome.
   const forget = () => shelf.remove([slot]).catch(() => {});
 
   function conclude(record, recovered) {
     if (closed) return;
+    told = false;
     store.setState({ phase: record ? 'done' : 'undone', record, recovered });
     if (record) onDone?.(record);
   }
@@ -66,6 +68,7 @@ export function createAttempts({
     async submit(request) {
       if (!['idle', 'undone'].includes(store.getState().phase)) return;
       store.setState({ ...IDLE, phase: 'sending', request });
+      told = true;
       key = newId();
       let sent = false;
       let record;
@@ -87,12 +90,21 @@ export function createAttempts({
 
     /** The outcome has been on screen, so a restart need not tell it again. */
     async seen() {
-      if (['done', 'undone'].includes(store.getState().phase)) await forget();
+      if (told) return;
+      told = true;
+      await forget();
+    },
+
+    /** Whether something may have been made that the user has not been told of. */
+    isUntold() {
+      const { phase } = store.getState();
+      return phase === 'sending' || phase === 'doubt' || (phase === 'done' && !told);
     },
 
     /** Clears an outcome, to make room for the next attempt. */
     reset() {
       if (!['done', 'undone'].includes(store.getState().phase)) return;
+      told = true;
       forget();
       store.setState(IDLE);
     },

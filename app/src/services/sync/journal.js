@@ -8,7 +8,7 @@ const nameOf = ({ id }) => PREFIX + id;
  * The queue's records on the phone. Each has a storage key of its own, so no write can spoil another.
  * State: `operations` in creation order, and `unsaved` while the last write is one that storage refused.
  */
-export function createJournal({ shelf, clock }) {
+export function createJournal({ shelf, clock, isShown }) {
   const store = createStore(() => ({ operations: [], unsaved: false }));
   let counter = 0;
   let writing = Promise.resolve();
@@ -53,7 +53,7 @@ export function createJournal({ shelf, clock }) {
         const changed = operations.map((old) =>
           changes.get(old.id) ? { ...old, ...changes.get(old.id) } : old,
         );
-        const gone = outlived(changed, clock.now());
+        const gone = outlived(changed, clock.now(), isShown);
         for (const operation of changed) if (changes.get(operation.id) === null) gone.add(operation);
         const left = changed.filter((operation) => !gone.has(operation));
         let saved = true;

@@ -10,10 +10,19 @@ const onWire = ({ id, kind, payload, createdAt }) => ({ id, kind, payload, creat
 
 /**
  * One user's queue of offline operations: stored before shown, and sent in creation order.
- * @param {object} parts `onAnswered(operations)` hears of a batch that the server settled, before it is recorded
+ * @param {object} parts `onAnswered(operations, results)` hears of a batch that the server settled, before it is recorded
  */
-export function createQueue({ api, shelf, clock, connection, newId, onAnswered, backoff = BACKOFF_MS }) {
-  const journal = createJournal({ shelf, clock });
+export function createQueue({
+  api,
+  shelf,
+  clock,
+  connection,
+  newId,
+  onAnswered,
+  isShown,
+  backoff = BACKOFF_MS,
+}) {
+  const journal = createJournal({ shelf, clock, isShown });
   const operations = () => journal.store.getState().operations;
   const held = new Set();
   let failures = 0;
@@ -37,7 +46,7 @@ export function createQueue({ api, shelf, clock, connection, newId, onAnswered, 
       settledAt: clock.now(),
       ...(state === 'rejected' && { rejectReason: reason, refusal: { code, facts } }),
     });
-    if (answered) await onAnswered?.(batch);
+    if (answered) await onAnswered(batch, results);
     const changes = batch.map(({ id, attempts }, index) => [
       id,
       { attempts: attempts + 1, ...(answered && outcome(results[index])) },

@@ -33,6 +33,7 @@ export function createChecker({
   const store = createStore(() => ({ latest: null, recent: [], count: 0, admitted: 0 }));
   let turn = Promise.resolve();
   let waiting = 0;
+  let closed = false;
   /** The scan that reads "unverified" on screen while its answer may still come. */
   let lingering = null;
 
@@ -117,7 +118,7 @@ export function createChecker({
     lingering = scan;
     asking.then((answer) =>
       inTurn(async () => {
-        if (lingering !== scan) return;
+        if (lingering !== scan || closed) return;
         if (answer) await showAnswer(scan, answer);
         stopLingering();
       }),
@@ -142,6 +143,8 @@ export function createChecker({
       asking,
       connection.markSlow,
     );
+    // A 401 has put Sign-in on screen. Nobody saw a verdict, and the record rightly says so.
+    if (closed) return undefined;
     if (answer) return showAnswer(scan, answer);
     if (here.unverified) awaitLateAnswer(scan, asking);
     else await queue.amend(scan.id, recordOf(scan, here.result, { asked: true }));
@@ -175,5 +178,6 @@ export function createChecker({
 
     /** The verdict has left the screen, so no late answer may replace it. */
     leave: () => inTurn(stopLingering),
+    close: () => (closed = true),
   };
 }

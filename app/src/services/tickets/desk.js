@@ -55,6 +55,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
         items: body.items.map((old) => (old.id === id ? ticket : old)),
       }));
       remember(ticket);
+      if (sale.store.getState().record?.id === id) sale.reset();
       return ticket;
     },
 
@@ -67,10 +68,10 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
       reads.put('session', undefined, { session });
     },
 
-    /** Closes only when the server has every movement and no sale is in doubt, so that the cash adds up. */
+    /** Closes only when the server has every movement and the conductor knows of every sale, so that the cash adds up. */
     async closeSession(id, countedClose) {
       await sale.resolveDoubt();
-      if (['sending', 'doubt'].includes(sale.store.getState().phase)) throw new Failure('sale_in_doubt');
+      if (sale.isUntold()) throw new Failure('sale_in_doubt');
       await queue.drain();
       const session = await api.closeSession(id, countedClose);
       sale.reset();
