@@ -9,7 +9,12 @@ export const ROOT = join(import.meta.dirname, '..');
 export const APP = join(ROOT, 'app');
 
 const BUILD_INPUTS = ['rules', 'app/src', 'app/locales', 'app/assets', 'app/App.js', 'app/index.js'];
-const BUILD_SETTINGS = ['app/app.config.js', 'app/metro.config.cjs', 'app/package-lock.json'];
+const BUILD_SETTINGS = [
+  'app/app.config.js',
+  'app/babel.config.cjs',
+  'app/metro.config.cjs',
+  'app/package-lock.json',
+];
 
 // An install from git runs this under npm's own settings, which would send the nested install elsewhere.
 const inherited = Object.entries(process.env).filter(

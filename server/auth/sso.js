@@ -68,11 +68,11 @@ async function callback({ store, request, reply, query, now }) {
     return null;
   });
   const account = email && (await findAccount(store, companyId, email));
-  if (!account) return reply.redirect(`${returnTo}?ssoError=${email ? 'sso_no_account' : 'sso_failed'}`);
+  if (!account) return reply.redirect(`${returnTo}?ssoError=${email ? 'sso_no_account' : 'sso_failed'}`, 302);
 
   const code = newSecret();
   await saveStep(store, 'code', code, { userId: account.id, challenge }, now);
-  return reply.redirect(`${returnTo}?ssoCode=${code}`);
+  return reply.redirect(`${returnTo}?ssoCode=${code}`, 302);
 }
 
 async function finish({ store, now }, { code, verifier }) {

@@ -44,7 +44,6 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faStore } from '@fortawesome/free-solid-svg-icons/faStore';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { faTableCellsLarge } from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
@@ -99,7 +98,6 @@ export const ICONS = {
   signOut: faRightFromBracket,
   sync: faArrowsRotate,
   ticket: faTicket,
-  today: faSun,
   torch: faLightbulb,
   unknown: faBan,
   unverified: faCircleQuestion,

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -14,7 +15,7 @@ import { WorkspaceDrawer } from './WorkspaceDrawer.jsx';
 import { workspacesOf } from './workspaces.js';
 
 // A browser otherwise keeps hidden tabs in the page, where the keyboard can still reach them.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const TITLE = { formatter: () => 'Fleet Ticketing' };

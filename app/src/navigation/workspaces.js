@@ -42,7 +42,7 @@ const WORKSPACES = [
     role: 'driver',
     icon: 'driver',
     tabs: [
-      { name: 'Today', icon: 'today', screen: TodayScreen },
+      { name: 'Today', icon: 'clock', screen: TodayScreen },
       { name: 'Missions', icon: 'mission', screen: MissionsScreen },
       { name: 'Vehicle', icon: 'vehicle', screen: VehicleScreen },
       { name: 'MyFile', icon: 'driver', screen: MyFileScreen },

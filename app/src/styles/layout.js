@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GAP } from '../core/theme.js';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   /** The column of a screen, which stays readable on a tablet. */
   column: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: GAP, gap: GAP },
   stack: { gap: 8 },

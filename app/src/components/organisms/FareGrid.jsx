@@ -27,11 +27,14 @@ export const FareGrid = memo(function FareGrid({ fares, chosenName, format, empt
         />
       )}
       style={styles.grid}
-      contentContainerStyle={[layout.column, layout.stack]}
+      contentContainerStyle={[layout.column, layout.stack, styles.tiles]}
       columnWrapperStyle={columns > 1 ? layout.stack : undefined}
       ListEmptyComponent={<Placeholder text={empty} />}
     />
   );
 });
 
-const styles = StyleSheet.create({ grid: { flexGrow: 1, flexBasis: 108, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, flexBasis: 108, flexShrink: 0 },
+  tiles: { paddingTop: 4 },
+});

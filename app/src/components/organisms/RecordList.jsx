@@ -23,10 +23,12 @@ export function RecordList({ read, items = read.data?.items, renderItem, empty, 
         contentContainerStyle={layout.column}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <View style={layout.stack}>
-            {read.stale ? <ReadState read={read} /> : null}
-            {header}
-          </View>
+          read.stale || header ? (
+            <View style={layout.stack}>
+              {read.stale ? <ReadState read={read} /> : null}
+              {header}
+            </View>
+          ) : null
         }
         ListEmptyComponent={read.data ? <Placeholder text={empty} /> : <ReadState read={read} />}
         onEndReached={read.loadMore}

@@ -90,5 +90,5 @@ export function SellScreen() {
 }
 
 const styles = StyleSheet.create({
-  route: { paddingHorizontal: GAP, paddingTop: 8, marginBottom: -4, textAlign: 'center' },
+  route: { paddingHorizontal: GAP, paddingTop: 4, flexShrink: 0, textAlign: 'center' },
 });
