@@ -6,6 +6,7 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { withSavepoint } from './savepoint.js';
 
 const CACHED_STATEMENTS = 500;
+const GROUP_SIZE = 256;
 const LOCK_WAIT_MS = 30_000;
 
 /** Opens a SQLite file as a store. Reads have a connection of their own, so they see only what is on disk. */
@@ -15,6 +16,8 @@ export function openSqlite(path) {
   if (!existsSync(path)) appendFileSync(path, '', { mode: 0o600 });
   const writer = connect(path);
   writer.file.pragma('journal_mode = WAL');
+  // Sales rewrite the same few pages, which a longer journal (40 MB) copies to the database less often.
+  writer.file.pragma('wal_autocheckpoint = 10000');
   // Waiting for another process inside SQLite would stop the event loop, and with it every read.
   writer.file.pragma('busy_timeout = 0');
   const reader = connect(path);
@@ -99,9 +102,17 @@ function groupCommits({ file, db, run }) {
     }
   }
 
+  /** Lets in the requests that have already arrived, for as long as each turn of the event loop brings more. */
+  async function gather() {
+    for (let before = 0; waiting.length > before && waiting.length < GROUP_SIZE;) {
+      before = waiting.length;
+      await nextTurn();
+    }
+  }
+
   async function drain() {
     do {
-      await nextTurn();
+      await gather();
       await commitWaiting();
     } while (waiting.length > 0);
     draining = null;

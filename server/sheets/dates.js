@@ -85,8 +85,20 @@ export function readTime(text, { dateOrder, company }) {
   return time.toMillis();
 }
 
-/** A time as `export` writes it: on the company's clock, with its offset. */
-export function writeTime(at, { timeZone }) {
-  if (at === null) return '';
-  return DateTime.fromMillis(at - (at % 1000), { zone: timeZone }).toISO({ suppressMilliseconds: true });
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** Gives a writer of times as `export` has them: on the company's clock, with its offset. */
+export function timeWriter({ timeZone }) {
+  // Asking the zone costs far more than the writing, and clocks change only on a quarter hour.
+  const offsets = new Map();
+  return (at) => {
+    if (at === null) return '';
+    const quarter = Math.floor(at / QUARTER_HOUR_MS);
+    if (!offsets.has(quarter)) {
+      const time = DateTime.fromMillis(at, { zone: timeZone });
+      offsets.set(quarter, [time.offset * 60_000, time.toFormat('ZZ')]);
+    }
+    const [shift, offset] = offsets.get(quarter);
+    return new Date(at + shift).toISOString().slice(0, 19) + offset;
+  };
 }

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { spanOf } from '../calendar.js';
+import { timeWriter } from './dates.js';
 import { importKinds } from './kinds/index.js';
 import { reports } from './reports.js';
 
@@ -33,7 +34,7 @@ export async function* exportSheet(store, company, kindName, { from, to } = {}) 
   for (let after = 0; ;) {
     const rows = await query.where(`${table}.id`, '>', after).execute();
     if (rows.length === 0) return;
-    yield toCsv(await lines(rows, { store, company }));
+    yield toCsv(await lines(rows, { store, time: timeWriter(company) }));
     after = rows.at(-1).id;
   }
 }

@@ -1,7 +1,6 @@
 import { writeAmount } from '#rules/money';
 import { statusAt } from '#rules/verdict';
 import { wireAmount, wireId } from '../http/wire.js';
-import { writeTime } from './dates.js';
 
 // What happened, for the books. No report holds a ticket's code, which would admit whoever read it.
 
@@ -11,8 +10,7 @@ function report({ cells, ...source }) {
   return {
     ...source,
     headings: Object.keys(cells),
-    lines: (rows, { company }) =>
-      rows.map((row) => writers.map((write) => write(row, (at) => writeTime(at, company)))),
+    lines: (rows, { time }) => rows.map((row) => writers.map((write) => write(row, time))),
   };
 }
 

@@ -3,7 +3,7 @@ import { text as textOf } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { onEachDatabase } from '../../testing/databases.js';
 import { suiteWorld } from '../../testing/world.js';
-import { readDay, readTime } from './dates.js';
+import { readDay, readTime, timeWriter } from './dates.js';
 import { exportSheet } from './exportSheet.js';
 import { importKinds } from './kinds/index.js';
 
@@ -42,6 +42,14 @@ test('a time that could mean two things, or nothing, is refused with its cause',
     46563.5: /needs a date/,
   };
   for (const [text, cause] of Object.entries(causes)) assert.throws(() => readTime(text, { company }), cause);
+});
+
+test('times are written with their offset, on both sides of a change of clocks', () => {
+  const times = ['2027-10-31T00:59:59.900Z', '2027-10-31T01:00:00Z'].map(Date.parse);
+  assert.deepEqual(times.map(timeWriter(company)), [
+    '2027-10-31T02:59:59+02:00',
+    '2027-10-31T02:00:00+01:00',
+  ]);
 });
 
 onEachDatabase('import and export', (dialect) => {

@@ -13,7 +13,7 @@ const upsertOutcome = prepared((db, $) =>
     .insertInto('outcomes')
     .values(columns($, 'userId', 'scope', 'key', 'fingerprint', 'recordId', 'refusal'))
     .onConflict((row) =>
-      row.columns(['userId', 'scope', 'key']).doUpdateSet(columns($, 'fingerprint', 'refusal')),
+      row.columns(['key', 'userId', 'scope']).doUpdateSet(columns($, 'fingerprint', 'refusal')),
     ),
 );
 

@@ -5,9 +5,9 @@ import { found, rowId, wireId } from '../http/wire.js';
 import { rostered } from '../roster/assignments.js';
 import { showFacts, ticketsWithRoutes } from './tickets.js';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 // A long-lived service is mostly expired tickets. This bounds how many of them one call steps over.
-const VERSIONS_PER_CALL = 200_000;
+const VERSIONS_PER_CALL = 100_000;
 
 async function mayFollow(store, user, serviceId) {
   if (await rostered(store, user.id).where('serviceId', '=', serviceId).executeTakeFirst()) return true;

@@ -17,10 +17,11 @@ const TABLES = {
   // Counters of failed sign-ins and look-ups, and marks of those that succeeded.
   tallies: { columns: 'key text, count int, expiresAt int', key: 'key', indexes: ['expiresAt'] },
   ssoSteps: { columns: 'hash text, facts text, expiresAt int', key: 'hash' },
-  // The first outcome of each idempotency key and queued operation.
+  // The first outcome of each idempotency key and queued operation. The app's keys begin with the time, so with
+  // the key first (here and in checks) all users' new rows share a page, and a commit has less to write.
   outcomes: {
     columns: 'userId int, scope text, key text, fingerprint text?, recordId int?, refusal text?',
-    key: 'userId scope key',
+    key: 'key userId scope',
   },
   fares: {
     columns: 'id, companyId >companies, name text, price int, validMinutes int, retiredAt int?',
@@ -59,7 +60,7 @@ const TABLES = {
   checks: {
     columns: `id, companyId int, userId int, key text, scannedPayload text, ticketId int?, serviceId int?, at int,
       verdict text?, shown text?, conflict text?, usedAt int?, usedServiceId int?`,
-    unique: ['userId key'],
+    unique: ['key userId'],
     indexes: [`ticketId where "shown" = 'valid'`],
   },
   vehicles: {

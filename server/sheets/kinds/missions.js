@@ -1,5 +1,4 @@
 import * as cell from '../cells.js';
-import { writeTime } from '../dates.js';
 import { upsertAll } from '../saving.js';
 import { cancelled, ofCompany, yesOrEmpty } from './common.js';
 
@@ -59,9 +58,9 @@ export const missions = {
       .innerJoin('users', 'users.id', 'missions.driverId')
       .innerJoin('vehicles', 'vehicles.id', 'missions.vehicleId')
       .select(['email', 'plate']),
-  lines: (rows, { company }) =>
+  lines: (rows, { time }) =>
     rows.map((row) => [
-      ...[row.ref, row.email, row.plate, writeTime(row.scheduledAt, company)],
+      ...[row.ref, row.email, row.plate, time(row.scheduledAt)],
       ...[row.pickupLabel, row.pickupLat, row.pickupLng, row.dropoffLabel, row.dropoffLat, row.dropoffLng],
       yesOrEmpty(row.stage === 'cancelled'),
     ]),

@@ -1,5 +1,4 @@
 import * as cell from '../cells.js';
-import { writeTime } from '../dates.js';
 import { upsertAll } from '../saving.js';
 import { cancelled, endsFirst, ofCompany, yesOrEmpty } from './common.js';
 
@@ -34,11 +33,11 @@ export const schedules = {
       .innerJoin('users', 'users.id', 'plannedShifts.userId')
       .leftJoin('vehicles', 'vehicles.id', 'plannedShifts.vehicleId')
       .select(['email', 'plate']),
-  lines: (rows, { company }) =>
+  lines: (rows, { time }) =>
     rows.map((row) => [
       row.email,
-      writeTime(row.startsAt, company),
-      writeTime(row.endsAt, company),
+      time(row.startsAt),
+      time(row.endsAt),
       row.plate,
       yesOrEmpty(row.cancelled),
     ]),

@@ -1,6 +1,5 @@
 import { columns, prepared } from '../../db/prepared.js';
 import * as cell from '../cells.js';
-import { writeTime } from '../dates.js';
 import { upsertAll } from '../saving.js';
 import { cancelled, endsFirst, ofCompany, yesOrEmpty } from './common.js';
 
@@ -94,7 +93,7 @@ export const services = {
 
   table: 'services',
   select: ofCompany('services'),
-  async lines(rows, { store, company }) {
+  async lines(rows, { store, time }) {
     const conductors = new Map(rows.map((row) => [row.id, []]));
     const assignments = await store.db
       .selectFrom('assignments')
@@ -107,8 +106,8 @@ export const services = {
     for (const { serviceId, email } of assignments) conductors.get(serviceId).push(email);
     return rows.map((row) => [
       row.route,
-      writeTime(row.startsAt, company),
-      writeTime(row.endsAt, company),
+      time(row.startsAt),
+      time(row.endsAt),
       conductors.get(row.id).join(' '),
       row.ref,
       yesOrEmpty(row.cancelled),
