@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import './src/core/i18n.js';
 import { darkTheme, lightTheme } from './src/core/theme.js';
 import { paperSettings } from './src/components/atoms/Icon.jsx';
 import { AppFrame } from './src/navigation/AppFrame.jsx';

@@ -8,6 +8,11 @@ config.watchFolders = [join(__dirname, '..', 'rules')];
 config.resolver.nodeModulesPaths = [join(__dirname, 'node_modules')];
 config.resolver.assetExts.push('wasm');
 
+// A module is run when it is first used, so that opening the app does not wait for every screen's code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // jsPDF loads these for features that the receipt does not use.
 const UNUSED = ['html2canvas', 'dompurify', 'canvg'];
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAction } from './useAction.js';
+import { useSoon } from './useSoon.js';
 import { useWork } from './useWork.js';
 
 const STATES = ['rejected', 'pending', 'confirmed'];
@@ -29,14 +30,13 @@ function countRows(operations, state) {
   return rows + samples;
 }
 
+const countsOf = ({ operations }) => ({
+  pending: countRows(operations, 'pending'),
+  rejected: countRows(operations, 'rejected'),
+});
+
 /** What the header's badge counts. */
-export function useQueueBadge() {
-  const { store } = useWork().queue;
-  return {
-    pending: useStore(store, ({ operations }) => countRows(operations, 'pending')),
-    rejected: useStore(store, ({ operations }) => countRows(operations, 'rejected')),
-  };
-}
+export const useQueueBadge = () => useSoon(useWork().queue.store, countsOf);
 
 /** Whether storage refused the queue's last write. */
 export const useQueueUnsaved = () => useStore(useWork().queue.store, (state) => state.unsaved);

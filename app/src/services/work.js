@@ -77,7 +77,8 @@ export async function openWork({ user, shelves, timing, ...given }) {
     unwatch();
     feed.follow(null);
     const stopped = tracker.close();
-    for (const part of [checker, queue, cache, cacheShelf, reads, ...Object.values(attempts)]) part.close();
+    for (const part of [checker, desk, queue, cache, cacheShelf, reads, ...Object.values(attempts)])
+      part.close();
     await stopped;
   }
 

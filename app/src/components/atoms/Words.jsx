@@ -1,16 +1,24 @@
-import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 /** Text in one of the app's sizes. `muted` is for what supports the main line. */
 export function Words({ size = 'body', bold, muted, centred, color, style, ...props }) {
-  const { colors } = useTheme();
-  const ink = { color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface) };
+  const { colors, fonts } = useTheme();
+  const ink = {
+    color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface),
+    fontFamily: fonts.default.fontFamily,
+  };
   return (
-    <Text style={[styles[size], bold && styles.bold, centred && styles.centred, ink, style]} {...props} />
+    <Text
+      style={[styles.start, styles[size], bold && styles.bold, centred && styles.centred, ink, style]}
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  // A name in a right-to-left script would otherwise jump to the other side.
+  start: { textAlign: 'left' },
   small: { fontSize: 14 },
   body: { fontSize: 16 },
   title: { fontSize: 18, fontWeight: 'bold' },

@@ -33,7 +33,9 @@ export function RecordList({ read, items = read.data?.items, renderItem, empty, 
         ListEmptyComponent={read.data ? <Placeholder text={empty} /> : <ReadState read={read} />}
         onEndReached={read.loadMore}
         onEndReachedThreshold={4}
-        windowSize={7}
+        windowSize={5}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         refreshing={pulled}
         onRefresh={refresh}
       />

@@ -10,12 +10,17 @@ import { useWork } from '../useWork.js';
 const EMPTY = { picked: null, quantity: 1, tendered: null, failure: null };
 
 /** The sale that the conductor is putting together. Only a sold ticket clears it; a refusal leaves it as it is. */
-export function useSale({ fares, session, assignment }) {
+export function useDraft() {
+  const [draft, setDraft] = useState(EMPTY);
+  const change = useCallback((changes) => setDraft((old) => ({ ...old, failure: null, ...changes })), []);
+  return { draft, change, clear: () => setDraft(EMPTY) };
+}
+
+/** What a draft comes to at today's fares, and the ways to change and confirm it. */
+export function useSale({ draft, change, fares, session, assignment }) {
   const { desk } = useWork();
   const { paymentMethods } = useCompany();
   const [lastMethod, chooseMethod] = usePreference('paymentMethod');
-  const [draft, setDraft] = useState(EMPTY);
-  const change = useCallback((changes) => setDraft((old) => ({ ...old, failure: null, ...changes })), []);
 
   const method = paymentMethods.includes(lastMethod) ? lastMethod : paymentMethods[0];
   const fare = fares?.find(({ name }) => name === draft.picked?.name);
@@ -27,7 +32,8 @@ export function useSale({ fares, session, assignment }) {
 
   async function confirm() {
     const request = { sessionId: session.id, assignmentId: assignment?.id, paymentMethod: method };
-    if (draft.failure) change({});
+    // A tender that no longer fits the total or the method must not show as change on the ticket.
+    if (draft.failure || draft.tendered !== tendered) change({ tendered });
     await desk
       .sell({ ...request, fareProduct: fare.name, unitPrice: fare.price, quantity: draft.quantity })
       .catch((failure) => {
@@ -53,6 +59,5 @@ export function useSale({ fares, session, assignment }) {
     tender: (amount) => change({ tendered: amount === tendered ? null : amount }),
     chooseMethod,
     confirm,
-    clear: () => setDraft(EMPTY),
   };
 }

@@ -6,9 +6,8 @@ import { signal } from '../../services/device/signals.js';
 import { createScanGate, newestTyped } from '../../services/tickets/scanGate.js';
 import { verdictName } from '../../styles/statusTones.js';
 import { useOnScreen } from '../useOnScreen.js';
+import { useSoon } from '../useSoon.js';
 import { useWork } from '../useWork.js';
-
-const AFTER_VERDICT_MS = 120;
 
 /** The Check screen's scans: `onSeen` takes the camera's reports, and `onTyped` a typed code. */
 export function useScanner(assignment) {
@@ -56,20 +55,7 @@ export function useCacheState(serviceId) {
   return { count, at: feeds[serviceId]?.at ?? null };
 }
 
-/** The last few scans and the counts. They follow a moment behind, so that the verdict is painted first. */
-export function useRecentScans() {
-  const { store } = useWork().checker;
-  const [scans, setScans] = useState(store.getState);
-  useEffect(() => {
-    let timer;
-    const unwatch = store.subscribe((state) => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setScans(state), AFTER_VERDICT_MS);
-    });
-    return () => {
-      clearTimeout(timer);
-      unwatch();
-    };
-  }, [store]);
-  return scans;
-}
+const tallyOf = ({ recent, count, admitted }) => ({ recent, count, admitted });
+
+/** The last few scans, and the counts. */
+export const useRecentScans = () => useSoon(useWork().checker.store, tallyOf);

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { UNNOTICED_MS } from '../api/connection.js';
 
 const SETTLE_AGAIN_MS = 3000;
 const IDLE = { phase: 'idle', request: null, record: null, recovered: false };
@@ -26,15 +27,30 @@ export function createAttempts({
   let timer;
   let closed = false;
   let told = true;
+  let sending = false;
+  const phase = () => (sending ? 'sending' : store.getState().phase);
 
   // If this fails, the next start settles the key once more and reports the same outcome.
   const forget = () => shelf.remove([slot]).catch(() => {});
 
-  function conclude(record, recovered) {
+  function conclude({ record, ...outcome }) {
     if (closed) return;
     told = false;
-    store.setState({ phase: record ? 'done' : 'undone', record, recovered });
+    store.setState({ phase: record ? 'done' : 'undone', record, ...outcome });
     if (record) onDone?.(record);
+  }
+
+  async function deliver(request) {
+    let sent = false;
+    try {
+      await shelf.set(slot, { key, request });
+      sent = true;
+      return { record: await send(request, key) };
+    } catch (failure) {
+      const inDoubt = sent && !failure.definite;
+      if (!inDoubt) await forget();
+      return { failure, inDoubt };
+    }
   }
 
   async function settleOnce() {
@@ -44,7 +60,7 @@ export function createAttempts({
       () => null,
     );
     settling = null;
-    if (outcome) conclude(outcome.record, true);
+    if (outcome) conclude({ ...outcome, recovered: true });
     else if (!closed) timer = setTimeout(resolveDoubt, settleAgainMs);
   }
 
@@ -66,26 +82,16 @@ export function createAttempts({
 
     /** Does nothing while an earlier attempt is open, so a second tap is harmless. Throws a definite refusal. */
     async submit(request) {
-      if (!['idle', 'undone'].includes(store.getState().phase)) return;
-      store.setState({ ...IDLE, phase: 'sending', request });
-      told = true;
-      key = newId();
-      let sent = false;
-      let record;
-      try {
-        await shelf.set(slot, { key, request });
-        sent = true;
-        record = await send(request, key);
-      } catch (failure) {
-        if (sent && !failure.definite) {
-          store.setState({ phase: 'doubt' });
-          return resolveDoubt();
-        }
-        await forget();
-        store.setState(IDLE);
-        throw failure;
-      }
-      conclude(record, false);
+      if (!['idle', 'undone'].includes(phase())) return;
+      [key, sending, told] = [newId(), true, true];
+      const showWait = setTimeout(() => store.setState({ ...IDLE, phase: 'sending', request }), UNNOTICED_MS);
+      const { record, failure, inDoubt } = await deliver(request);
+      clearTimeout(showWait);
+      sending = false;
+      if (record) return conclude({ record, request, recovered: false });
+      store.setState(inDoubt ? { ...IDLE, phase: 'doubt', request } : IDLE);
+      if (!inDoubt) throw failure;
+      await resolveDoubt();
     },
 
     /** The outcome has been on screen, so a restart need not tell it again. */
@@ -97,13 +103,12 @@ export function createAttempts({
 
     /** Whether something may have been made that the user has not been told of. */
     isUntold() {
-      const { phase } = store.getState();
-      return phase === 'sending' || phase === 'doubt' || (phase === 'done' && !told);
+      return ['sending', 'doubt'].includes(phase()) || (phase() === 'done' && !told);
     },
 
     /** Clears an outcome, to make room for the next attempt. */
     reset() {
-      if (!['done', 'undone'].includes(store.getState().phase)) return;
+      if (!['done', 'undone'].includes(phase())) return;
       told = true;
       forget();
       store.setState(IDLE);

@@ -21,6 +21,8 @@ const shardOf = (number) => Math.floor(number / NUMBERS_PER_SHARD);
 export function createTicketCache({ shelf, clock }) {
   const store = createStore(() => ({ count: 0, feeds: {} }));
   const shards = new Map();
+  /** Shards as they were stored. Each is unpacked when it is first needed, so that the app opens sooner. */
+  const packed = new Map();
   const dirty = new Set();
   let edition = shelf.edition();
   let count = 0;
@@ -28,12 +30,22 @@ export function createTicketCache({ shelf, clock }) {
   let saving = Promise.resolve();
   let saveTimer = null;
 
-  const get = (number) => shards.get(shardOf(number))?.get(number);
-  const all = () => [...shards.values()].flatMap((shard) => [...shard.values()]);
+  function shardAt(index) {
+    if (packed.has(index)) {
+      shards.set(index, new Map(unpackRows(packed.get(index)).map((ticket) => [ticket.number, ticket])));
+      packed.delete(index);
+    }
+    return shards.get(index);
+  }
+
+  const get = (number) => shardAt(shardOf(number))?.get(number);
+  const ticketsIn = (indexes) => indexes.flatMap((index) => [...shardAt(index).values()]);
+  const everyShard = () => [...shards.keys(), ...packed.keys()];
+  const all = () => ticketsIn(everyShard());
 
   function set(ticket) {
     const index = shardOf(ticket.number);
-    const shard = shards.get(index) ?? shards.set(index, new Map()).get(index);
+    const shard = shardAt(index) ?? shards.set(index, new Map()).get(index);
     if (!shard.has(ticket.number)) count += 1;
     shard.set(ticket.number, ticket);
     dirty.add(index);
@@ -49,7 +61,9 @@ export function createTicketCache({ shelf, clock }) {
     const now = clock.now();
     if (count <= MAX_TICKETS && Math.abs(now - prunedAt) < PRUNE_EVERY_MS) return;
     prunedAt = now;
-    for (const ticket of all()) if (ticket.validUntil < now - KEPT_AFTER_EXPIRY_MS) remove(ticket);
+    const cutoff = now - KEPT_AFTER_EXPIRY_MS;
+    const suspects = everyShard().filter((index) => !(packed.get(index)?.firstExpiry >= cutoff));
+    for (const ticket of ticketsIn(suspects)) if (ticket.validUntil < cutoff) remove(ticket);
     if (count <= MAX_TICKETS) return;
     const byExpiry = all().sort((a, b) => a.validUntil - b.validUntil);
     byExpiry.slice(0, count - MAX_TICKETS * 0.9).forEach(remove);
@@ -57,12 +71,12 @@ export function createTicketCache({ shelf, clock }) {
 
   /** Rows are saved before the cursors, so a cursor on disk never claims rows that are not. */
   async function write() {
-    if (edition !== shelf.edition()) for (const index of shards.keys()) dirty.add(index);
+    if (edition !== shelf.edition()) for (const index of everyShard()) dirty.add(index);
     edition = shelf.edition();
     const { feeds } = store.getState();
     const indexes = [...dirty];
     dirty.clear();
-    const isEmpty = (index) => shards.get(index).size === 0;
+    const isEmpty = (index) => shardAt(index).size === 0;
     const filled = indexes.filter((index) => !isEmpty(index));
     const saved = await shelf.save(
       filled.map((index) => [PREFIX + index, packRows(shards.get(index).values())]),
@@ -99,8 +113,10 @@ export function createTicketCache({ shelf, clock }) {
       const entries = new Map(await shelf.entries(PREFIX));
       const feeds = Object.entries(entries.get(CURSORS) ?? {});
       entries.delete(CURSORS);
-      for (const packed of entries.values()) unpackRows(packed).forEach(set);
-      dirty.clear();
+      for (const [name, shard] of entries) {
+        packed.set(Number(name.slice(PREFIX.length)), shard);
+        count += shard.rows.length;
+      }
       const recent = feeds.filter(([, { at }]) => at === null || clock.now() - at < CURSOR_LIFE_MS);
       store.setState({ count, feeds: Object.fromEntries(recent) });
     },

@@ -33,7 +33,7 @@ export function packRows(tickets) {
     ticket.validUntil,
     ...(ticket.usedAt === null ? [] : [ticket.validUntil - ticket.usedAt, named(ticket.usedRouteName)]),
   ]);
-  return { names: [...names.keys()], rows };
+  return { names: [...names.keys()], rows, firstExpiry: Math.min(...rows.map((row) => row[7])) };
 }
 
 export function unpackRows({ names, rows }) {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { digestCode, readCode, recordedScan, writeCode } from '@fleet-ticketing/rules/ticketCode';
 import { judge } from '@fleet-ticketing/rules/verdict';
+import { UNNOTICED_MS } from '../api/connection.js';
 import { cachedTicket } from './cacheRows.js';
 import { CHECK, firstUseIn, isAdmission, isUnanswered } from './scans.js';
 
@@ -137,12 +138,13 @@ export function createChecker({
     // Until a verdict is on screen the record says "unknown", so that a scan cut short by a kill admits nobody.
     await queue.add({ ...queued, ...recordOf(scan, 'unknown', { asked: true }) }, { hold: true });
     const asking = ask(scan);
-    show(scan);
+    const showWait = setTimeout(show, UNNOTICED_MS, scan);
     const answer = await within(
       here.unverified ? uncachedWaitMs : connection.quickMs,
       asking,
       connection.markSlow,
     );
+    clearTimeout(showWait);
     // A 401 has put Sign-in on screen. Nobody saw a verdict, and the record rightly says so.
     if (closed) return undefined;
     if (answer) return showAnswer(scan, answer);

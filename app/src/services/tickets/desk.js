@@ -3,23 +3,25 @@ import { Failure } from '../failure.js';
 import { createAttempts } from '../sync/attempts.js';
 import { cachedTicket } from './cacheRows.js';
 
+// Storing the list of sales takes a slow phone longer than painting the QR, which goes first.
+const AFTER_PAINT_MS = 250;
+
 /** The conductor's online work: selling, voiding, and opening and closing the session. */
 export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgainMs }) {
-  function remember(ticket) {
+  const remember = (ticket) =>
     cache.put([cachedTicket(ticket.id, digestCode(readCode(ticket.qrPayload)), ticket)]);
-    reads.warm('session');
-  }
 
-  /** Lists the ticket at once, so that it can be shown again even if the network goes now. */
-  function onSold(ticket) {
-    remember(ticket);
+  /** Lists the ticket without asking the server, so that it can be shown again even if the network goes now. */
+  function list(ticket) {
+    reads.warm('session');
     const params = { id: ticket.sessionId };
     const listed = reads.peek('sales', params);
-    if (!listed) return;
-    const items = [ticket, ...listed.body.items.filter(({ id }) => id !== ticket.id)];
+    if (!listed || listed.body.items.some(({ id }) => id === ticket.id)) return;
+    const items = [ticket, ...listed.body.items];
     reads.put('sales', params, { ...listed.body, items }, listed.askedAt);
   }
 
+  let listing;
   const sale = createAttempts({
     name: 'sale',
     shelf,
@@ -27,11 +29,15 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
     settleAgainMs,
     send: (request, key) => api.sell(request, key),
     settle: (key) => api.settleSale(key),
-    onDone: onSold,
+    onDone(ticket) {
+      remember(ticket);
+      listing = setTimeout(list, AFTER_PAINT_MS, ticket);
+    },
   });
 
   return {
     sale,
+    close: () => clearTimeout(listing),
 
     /** Sells, or throws the refusal. What was refused for being out of date is brought up to date. */
     async sell(request) {
@@ -55,6 +61,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
         items: body.items.map((old) => (old.id === id ? ticket : old)),
       }));
       remember(ticket);
+      reads.warm('session');
       if (sale.store.getState().record?.id === id) sale.reset();
       return ticket;
     },

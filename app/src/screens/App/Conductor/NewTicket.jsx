@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -26,7 +26,9 @@ export function NewTicket({ ticket, tendered, onNext, children }) {
     return () => clearTimeout(timer);
   }, []);
 
-  const footer = (
+  // The passenger waits for the QR, so it is painted a frame before the buttons.
+  const painted = useDeferredValue(true, false);
+  const footer = painted && (
     <>
       <ReceiptButtons receipt={receipt} />
       <ActionButton large label={t('sell.next')} resting={resting} onPress={onNext} />
@@ -45,7 +47,7 @@ export function NewTicket({ ticket, tendered, onNext, children }) {
       <Page footer={footer}>
         {children}
         <TicketFace ticket={ticket} format={format} />
-        <PaperChoice receipt={receipt} />
+        {painted ? <PaperChoice receipt={receipt} /> : null}
       </Page>
     </>
   );
