@@ -2,7 +2,10 @@ import Papa from 'papaparse';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
-export const MAX_ROWS = 200_000;
+// Columns that people add for themselves, which are no misspelling of one of ours.
+const ASIDES = /^(notes?|comments?|remarks?|description|notas?|no|nr|row|)$/;
+const SUM = /^((grand|sub) ?)?(totals?|suma?):?$/i;
+const MAX_ROWS = 200_000;
 
 /** A fault in a file, with its place where it has one. */
 export class SheetError extends Error {
@@ -64,7 +67,7 @@ function placeColumns(header, names, required) {
   const missing = required.find((name) => !placed.includes(name));
   if (missing) refuse('the header lacks this column', missing);
   // Where one of our columns is absent, a column that we do not know may be its misspelling.
-  const stranger = header.cells.find((heading, index) => heading && !placed[index]);
+  const stranger = header.cells.find((heading, index) => !placed[index] && !ASIDES.test(bare(heading)));
   if (stranger && names.some((name) => !placed.includes(name))) refuse('this column is not known', stranger);
   return placed;
 }
@@ -83,10 +86,12 @@ export function readSheet(source, names, required) {
   if (rows.length > MAX_ROWS)
     throw new SheetError(`it has more than ${MAX_ROWS} rows. Split it into several files`);
 
-  return rows.map(({ line, cells, broken }) => {
+  return rows.map(({ line, cells, broken }, position) => {
     const named = placed.flatMap((name, index) => (name ? [[name, cells[index] ?? '']] : []));
     const stray = cells.find((cell, index) => cell && !header.cells[index]);
+    const isSum = position > 0 && position === rows.length - 1 && SUM.test(cells.find(Boolean));
     const problem =
+      (isSum && 'this looks like a row of totals. Delete it, or move it up if it is a record') ||
       (broken && 'a quotation mark is not closed, or stands inside a cell without being doubled') ||
       (stray &&
         `"${stray}" has no heading. Put quotation marks around a cell that holds "${header.separator}"`);

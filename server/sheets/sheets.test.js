@@ -83,6 +83,7 @@ onEachDatabase('import and export', (dialect) => {
       'name,price\nNew,1.00\nnew,2.00': /line 3, column price: line 2 is the same record/,
       'name,price,valid_minuts\nNew,1.00,5': /line 1, column valid_minuts: this column is not known/,
       'name\nNew': /line 1, column price: the header lacks/,
+      'name,price\nNew,1.00\nTotal,1.00': /line 3: this looks like a row of totals/,
       'name,price\nFree,0': /above 0/,
       'name,price\n"New,1.00': /quotation mark/,
       'name,price\nNew,$5': /Enter an amount/,
@@ -114,7 +115,7 @@ onEachDatabase('import and export', (dialect) => {
 
   test('a row that is there is updated, and a column that is left out is kept', async () => {
     const { ana, ben, load } = await world.addCompany();
-    await load('fares', 'name,price\nADULT,3');
+    await load('fares', 'name,price,Notes\nADULT,3,From June');
     assert.deepEqual((await ana.list('/fares'))[0], { name: 'Adult', price: '3.00', validMinutes: 90 });
     const roster = (people, more = ',') =>
       load(
