@@ -40,7 +40,7 @@ function doubleText() {
 export async function auditScreen({ page }, name, { largeText } = {}) {
   if (largeText) await page.evaluate(doubleText);
   // Sheets and verdicts fade in.
-  await page.waitForTimeout(450);
+  await page.waitForTimeout(600);
   if (process.env.SCREENSHOTS) {
     mkdirSync(process.env.SCREENSHOTS, { recursive: true });
     await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });

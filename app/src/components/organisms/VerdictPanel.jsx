@@ -12,7 +12,9 @@ import { Words } from '../atoms/Words.jsx';
 
 // After this the panel pales, so that an old Valid is not taken for the next passenger's.
 const FRESH_MS = 6000;
-const FLASH_MS = 350;
+// The flash follows the verdict, so that it does not hold up its first frame.
+const FLASH_AFTER_MS = 60;
+const FLASH_MS = 250;
 
 function linesOf(name, { ticket, at }, format, t) {
   if (name === 'unknown' || name === 'unverified') return [t(`check.${name}`)];
@@ -53,14 +55,16 @@ export function VerdictPanel({ scan, routeName, format }) {
   const [flash] = useState(() => new Animated.Value(0));
   useEffect(() => {
     if (!scan?.result) return undefined;
-    flash.setValue(0.5);
     Animated.timing(flash, {
       toValue: 0,
       duration: FLASH_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
     const timer = setTimeout(() => setPaled(scan), FRESH_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      flashing.reset();
+    };
   }, [scan, flash]);
 
   const { tone, icon, word, lines } = contentOf(scan, format, t);

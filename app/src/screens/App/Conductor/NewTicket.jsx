@@ -19,15 +19,15 @@ const SECOND_TAP_MS = 450;
 export function NewTicket({ ticket, tendered, onNext, children }) {
   const { t } = useTranslation();
   const { brand } = useTheme();
-  const [format, receipt] = [useFormat(), useReceipt(ticket)];
+  // The passenger waits for the QR, so it is painted a frame before all else.
+  const painted = useDeferredValue(true, false);
+  const [format, receipt] = [useFormat(), useReceipt(painted ? ticket : null)];
   const [resting, setResting] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setResting(false), SECOND_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  // The passenger waits for the QR, so it is painted a frame before the buttons.
-  const painted = useDeferredValue(true, false);
   const footer = painted && (
     <>
       <ReceiptButtons receipt={receipt} />
