@@ -17,7 +17,7 @@ function layoutFaults() {
       .filter(([, box]) => Math.min(box.width, box.height) < 47.5)
       .map(([element]) => `small: ${nameOf(element)}`),
     ...boxes('[dir=auto]')
-      .filter(([element, box]) => box.right > innerWidth + 1 && !element.dataset.testid?.includes('label'))
+      .filter(([, box]) => box.right > innerWidth + 1)
       .map(([element]) => `overflows: ${nameOf(element)}`),
   ];
 }

@@ -55,11 +55,10 @@ export function VerdictPanel({ scan, routeName, format }) {
   const [flash] = useState(() => new Animated.Value(0));
   useEffect(() => {
     if (!scan?.result) return undefined;
-    Animated.timing(flash, {
-      toValue: 0,
-      duration: FLASH_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    const fade = (toValue, duration, delay) =>
+      Animated.timing(flash, { toValue, duration, delay, useNativeDriver: Platform.OS !== 'web' });
+    const flashing = Animated.sequence([fade(0.5, 40, FLASH_AFTER_MS), fade(0, FLASH_MS)]);
+    flashing.start();
     const timer = setTimeout(() => setPaled(scan), FRESH_MS);
     return () => {
       clearTimeout(timer);

@@ -89,6 +89,7 @@ export function createTicketCache({ shelf, clock }) {
   function save() {
     clearTimeout(saveTimer);
     saveTimer = null;
+    if (count !== store.getState().count) store.setState({ count });
     return (saving = saving.then(write));
   }
 
