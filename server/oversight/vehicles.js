@@ -2,7 +2,7 @@ import { page } from '../db/paging.js';
 import { found, rowId, wireId, wireTime } from '../http/wire.js';
 
 /** The company's vehicles, each with the driver whose shift is on it. */
-export function vehiclesOf({ db }, companyId) {
+function vehiclesOf({ db }, companyId) {
   return db
     .selectFrom('vehicles')
     .selectAll('vehicles')

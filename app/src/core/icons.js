@@ -27,10 +27,8 @@ import { faGavel } from '@fortawesome/free-solid-svg-icons/faGavel';
 import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
-import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
@@ -74,7 +72,6 @@ export const ICONS = {
   fingerprint: faFingerprint,
   hide: faEyeSlash,
   info: faCircleInfo,
-  keyboard: faKeyboard,
   manager: faUserTie,
   menu: faBars,
   minus: faMinus,
@@ -92,7 +89,6 @@ export const ICONS = {
   sales: faReceipt,
   scan: faQrcode,
   schedule: faCalendarWeek,
-  search: faMagnifyingGlass,
   share: faShareNodes,
   show: faEye,
   signOut: faRightFromBracket,

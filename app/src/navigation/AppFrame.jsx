@@ -14,7 +14,9 @@ import { ConnectionStrip } from './ConnectionStrip.jsx';
 import { WorkStrips } from './WorkStrips.jsx';
 
 const toasts = {
-  notice: ({ text1, props }) => <Notice tone={props.tone} text={text1} style={styles.toast} />,
+  // A toast that has gone is only moved out of sight, where a screen reader would still find it.
+  notice: ({ isVisible, text1, props }) =>
+    isVisible && <Notice tone={props.tone} text={text1} style={styles.toast} />,
 };
 
 /** What stands around every screen: the strips, toasts and the lock. It shows its children once storage has been read. */

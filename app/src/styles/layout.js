@@ -11,7 +11,5 @@ export const layout = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-  bold: { fontWeight: 'bold' },
-  centred: { textAlign: 'center' },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 /** A reply within this time is quick. A check waits no longer than this for the server before the cache decides. */
-export const QUICK_MS = 700;
+const QUICK_MS = 700;
 /** A wait shorter than this is not shown. Drawing it would only flicker, and hold up the answer. */
 export const UNNOTICED_MS = 150;
 const PROBE_EVERY_MS = 3000;

@@ -2,7 +2,7 @@ import { MAX_SYNC_BATCH } from '@fleet-ticketing/rules/schemas';
 import { Failure } from '../failure.js';
 import { createJournal } from './journal.js';
 
-export const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
+const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
 
 export const isPending = (operation) => operation.state === 'pending';
 

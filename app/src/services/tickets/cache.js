@@ -7,7 +7,7 @@ const CURSORS = `${PREFIX}cursors`;
 // A shard is about 50 kB: far below the 2 MB that Android can read back, and quick to write after each change.
 const NUMBERS_PER_SHARD = 1024;
 /** About 4 MB, which leaves the queue room even in a browser. Past it, the tickets that expire first go. */
-export const MAX_TICKETS = 75_000;
+const MAX_TICKETS = 75_000;
 const PRUNE_EVERY_MS = 10 * 60_000;
 const CURSOR_LIFE_MS = 7 * 24 * 3_600_000;
 const SAVE_DELAY_MS = 300;

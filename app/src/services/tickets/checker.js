@@ -6,7 +6,7 @@ import { cachedTicket } from './cacheRows.js';
 import { CHECK, firstUseIn, isAdmission, isUnanswered } from './scans.js';
 
 /** How long a well-formed code that the cache lacks waits for the server. */
-export const UNCACHED_WAIT_MS = 3000;
+const UNCACHED_WAIT_MS = 3000;
 const RECENT = 5;
 
 function within(ms, promise, onLate) {

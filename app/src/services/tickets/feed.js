@@ -1,7 +1,7 @@
 import { cachedTicket } from './cacheRows.js';
 import { isUnanswered } from './scans.js';
 
-export const PULL_EVERY_MS = 4000;
+const PULL_EVERY_MS = 4000;
 
 /** Keeps the ticket cache in step with the change feed of the service that it follows. */
 export function createFeed({ api, cache, queue, connection, pullEveryMs = PULL_EVERY_MS }) {
