@@ -18,6 +18,7 @@ describe('the receipt', () => {
   test('acceptance 12: with printing disabled, only Share is shown', async (t) => {
     const { phone } = await depot.conducting(t, 'Sell', { settings: { printing: false } });
     await phone.sell();
+    await phone.see('Share');
     assert.deepEqual([await phone.button('Share').count(), await phone.text(/Print|Paper/).count()], [1, 0]);
   });
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -15,18 +15,26 @@ import { useFormat } from '../../../hooks/useFormat.js';
 // "Next sale" appears under the thumb that pressed Confirm, whose second tap must not dismiss the ticket.
 const SECOND_TAP_MS = 450;
 
+const FIRST_FRAME_MS = 50;
+
+/** Whether a time has passed since the ticket appeared. */
+function useAfter(ms) {
+  const [passed, setPassed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPassed(true), ms);
+    return () => clearTimeout(timer);
+  }, [ms]);
+  return passed;
+}
+
 /** The ticket that was just sold, with the change to give. */
 export function NewTicket({ ticket, tendered, onNext, children }) {
   const { t } = useTranslation();
   const { brand } = useTheme();
-  // The passenger waits for the QR, so it is painted a frame before all else.
-  const painted = useDeferredValue(true, false);
+  // The passenger waits for the QR, so it is painted before all else.
+  const painted = useAfter(FIRST_FRAME_MS);
+  const resting = !useAfter(SECOND_TAP_MS);
   const [format, receipt] = [useFormat(), useReceipt(painted ? ticket : null)];
-  const [resting, setResting] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setResting(false), SECOND_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const footer = painted && (
     <>
