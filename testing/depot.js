@@ -36,5 +36,9 @@ export function suiteDepot() {
   return depot;
 }
 
-/** A Playwright route handler that lets the server do the work, and loses its reply. */
-export const loseReply = (route) => route.fetch().then(() => route.abort());
+/** A Playwright route handler that lets the server do the work, and loses its reply. The page may close first. */
+export const loseReply = (route) =>
+  route
+    .fetch()
+    .then(() => route.abort())
+    .catch(() => {});

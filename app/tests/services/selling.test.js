@@ -119,6 +119,7 @@ describe("the app's sale", () => {
       else undone += 1;
       phone.desk.sale.reset();
     }
+    phone.fate = () => null;
     await Promise.all(stragglers);
 
     const all = async (list, cursor = '') => {
