@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { readCode } from '#rules/ticketCode';
 import { columns, prepared } from '../db/prepared.js';
 import { rowId } from '../http/wire.js';
-import { selectTicket } from '../tickets/tickets.js';
+import { lockTicket } from '../tickets/tickets.js';
 
 export const selectCheck = prepared((db, $) =>
   db
@@ -41,12 +41,6 @@ const selectService = prepared((db, $) =>
 export async function serviceOfScan(tx, user, { assignmentId }) {
   const named = assignmentId ? rowId('assignment', assignmentId) : null;
   return (await selectService(tx, { userId: user.id, assignmentId: named }))?.serviceId ?? null;
-}
-
-/** Locks and reads one of the company's tickets. */
-export async function lockTicket(tx, user, id) {
-  await tx.lock('ticket', id);
-  return selectTicket(tx, { id, companyId: user.companyId });
 }
 
 /** The company's ticket whose whole code was scanned, locked; undefined for any other text. */

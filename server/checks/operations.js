@@ -3,8 +3,8 @@ import { Refusal } from '#rules/refusal';
 import { shownCheck } from '#rules/schemas';
 import { readCode, recordedScan } from '#rules/ticketCode';
 import { judge, reconcile } from '#rules/verdict';
-import { changeTicket } from '../tickets/tickets.js';
-import { insertCheck, lockTicket, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
+import { changeTicket, lockTicket } from '../tickets/tickets.js';
+import { insertCheck, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
 
 const UNUSED = { status: 'valid', usedAt: null, usedServiceId: null };
 

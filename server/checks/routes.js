@@ -2,8 +2,8 @@ import { liveCheck } from '#rules/schemas';
 import { recordedScan } from '#rules/ticketCode';
 import { judge } from '#rules/verdict';
 import { wireId, wireTime } from '../http/wire.js';
-import { changeTicket, showFacts } from '../tickets/tickets.js';
-import { insertCheck, lockTicket, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
+import { changeTicket, lockTicket, showFacts } from '../tickets/tickets.js';
+import { insertCheck, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
 
 function showCheck(check, ticket, now) {
   // A check whose sync came first has no verdict of the server's, and consumes nothing now.

@@ -20,6 +20,12 @@ export const selectTicket = prepared((db, $) =>
     .where('tickets.companyId', '=', $.companyId),
 );
 
+/** Locks and reads one of the company's tickets. */
+export async function lockTicket(tx, user, id) {
+  await tx.lock('ticket', id);
+  return selectTicket(tx, { id, companyId: user.companyId });
+}
+
 const countChange = prepared((db, $) =>
   db
     .updateTable('services')

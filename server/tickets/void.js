@@ -5,15 +5,14 @@ import { LATE_VOID_MS, voidObstacle } from '#rules/verdict';
 import { addMovement, ownSession, requireOpen } from '../cash/sessions.js';
 import { found, rowId, wireId } from '../http/wire.js';
 import { raiseAlert } from '../oversight/alerts.js';
-import { changeTicket, selectTicket, showTicket } from './tickets.js';
+import { changeTicket, lockTicket, showTicket } from './tickets.js';
 
 export function voidTicket({ store, user, params, body, now }) {
   const id = rowId('ticket', params.id);
   const note = body.reason.trim();
   return store.write(async (tx) => {
     await tx.lock('user', user.id);
-    await tx.lock('ticket', id);
-    const ticket = found(await selectTicket(tx, { id, companyId: user.companyId }));
+    const ticket = found(await lockTicket(tx, user, id));
     const session = await ownSession(tx, user, wireId('session', ticket.sessionId));
     if (ticket.status === 'voided') return showTicket(ticket, now);
     requireOpen(session);
