@@ -1,10 +1,12 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and its index would load every one of its components.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { BRAND, DARK, LIGHT } from './palette.js';
 
 export const RADIUS = 10;
 export const GAP = 12;
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;
+export const FONT = MD3LightTheme.fonts.default.fontFamily;
 
 const themeOf = (base, { colors, tones }) => ({
   ...base,

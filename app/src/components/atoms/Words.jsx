@@ -1,24 +1,23 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { FONT } from '../../core/theme.js';
 
 /** Text in one of the app's sizes. `muted` is for what supports the main line. */
-export function Words({ size = 'body', bold, muted, centred, color, style, ...props }) {
-  const { colors, fonts } = useTheme();
-  const ink = {
-    color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface),
-    fontFamily: fonts.default.fontFamily,
-  };
+export const Words = memo(function Words({ size = 'body', bold, muted, centred, color, style, ...props }) {
+  const { colors } = useTheme();
+  const ink = { color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface) };
   return (
     <Text
       style={[styles.start, styles[size], bold && styles.bold, centred && styles.centred, ink, style]}
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A name in a right-to-left script would otherwise jump to the other side.
-  start: { textAlign: 'left' },
+  start: { textAlign: 'left', fontFamily: FONT },
   small: { fontSize: 14 },
   body: { fontSize: 16 },
   title: { fontSize: 18, fontWeight: 'bold' },
