@@ -67,6 +67,7 @@ export function SaleBar({ sale, format, online, sending, blocked, children }) {
       </ScrollView>
       <OnlineButton
         large
+        atLift
         kind="accent"
         online={online}
         busy={sending}
