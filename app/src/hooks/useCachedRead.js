@@ -61,6 +61,6 @@ export function useCachedRead(name, params, { everyMs, listedIn, always = false 
     failure: data ? null : (error ?? (online ? null : { code: 'no_answer' })),
     stale: data && unreachable ? { age: askedAt ? format.age(clock.now() - askedAt) : null } : null,
     refresh: () => query.refetch(),
-    loadMore: hasNextPage && !isFetching ? () => query.fetchNextPage() : undefined,
+    loadMore: hasNextPage && !isFetching && !unreachable ? query.fetchNextPage : undefined,
   };
 }

@@ -14,8 +14,7 @@ export function StatusCard({ status, title, lines = [], aside, children, ...pres
   const { tint, solid } = useTheme().tones[tone];
   const Body = press.onPress ? Tappable : View;
   return (
-    <View style={[styles.card, { backgroundColor: tint }]}>
-      <View style={[styles.bar, { backgroundColor: solid }]} />
+    <View style={[styles.card, { backgroundColor: tint, borderLeftColor: solid }]}>
       <Body style={styles.body} {...press}>
         <View style={styles.main}>
           <Words size="title">{title}</Words>
@@ -40,8 +39,7 @@ export function StatusCard({ status, title, lines = [], aside, children, ...pres
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS, overflow: 'hidden', paddingLeft: 8 },
-  bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 8 },
+  card: { borderRadius: RADIUS, borderLeftWidth: 8 },
   body: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8, padding: 10 },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
   side: { alignItems: 'flex-end', justifyContent: 'space-between', gap: 4, maxWidth: '100%' },
