@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { KEPT_AFTER_EXPIRY_MS } from '@fleet-ticketing/rules/verdict';
-import { packRows, unpackRows } from './cacheRows.js';
+import { emptyShard, filtered, putInto, ticketIn, ticketsIn } from './cacheShard.js';
 
-const PREFIX = 'tickets:';
+const PREFIX = 'shard:';
 const CURSORS = `${PREFIX}cursors`;
 // A shard is about 50 kB: far below the 2 MB that Android can read back, and quick to write after each change.
 const NUMBERS_PER_SHARD = 1024;
@@ -21,66 +21,62 @@ const shardOf = (number) => Math.floor(number / NUMBERS_PER_SHARD);
 export function createTicketCache({ shelf, clock }) {
   const store = createStore(() => ({ count: 0, feeds: {} }));
   const shards = new Map();
-  /** Shards as they were stored. Each is unpacked when it is first needed, so that the app opens sooner. */
-  const packed = new Map();
   const dirty = new Set();
   let edition = shelf.edition();
-  let count = 0;
   let prunedAt = 0;
   let saving = Promise.resolve();
   let saveTimer = null;
 
-  function shardAt(index) {
-    if (packed.has(index)) {
-      shards.set(index, new Map(unpackRows(packed.get(index)).map((ticket) => [ticket.number, ticket])));
-      packed.delete(index);
-    }
-    return shards.get(index);
-  }
+  const count = () => [...shards.values()].reduce((sum, shard) => sum + shard.count, 0);
+  const all = () => [...shards.values()].flatMap(ticketsIn);
 
-  const get = (number) => shardAt(shardOf(number))?.get(number);
-  const ticketsIn = (indexes) => indexes.flatMap((index) => [...shardAt(index).values()]);
-  const everyShard = () => [...shards.keys(), ...packed.keys()];
-  const all = () => ticketsIn(everyShard());
+  function get(number) {
+    const shard = shards.get(shardOf(number));
+    return shard && ticketIn(shard, number);
+  }
 
   function set(ticket) {
     const index = shardOf(ticket.number);
-    const shard = shardAt(index) ?? shards.set(index, new Map()).get(index);
-    if (!shard.has(ticket.number)) count += 1;
-    shard.set(ticket.number, ticket);
+    if (!shards.has(index)) shards.set(index, emptyShard());
+    putInto(shards.get(index), ticket);
     dirty.add(index);
   }
 
-  function remove({ number }) {
-    shards.get(shardOf(number)).delete(number);
-    dirty.add(shardOf(number));
-    count -= 1;
+  /** Drops the tickets that expire before a time, but for any that are spared. */
+  function dropBefore(time, isSpared = () => false) {
+    for (const [index, shard] of shards) {
+      if (shard.firstExpiry >= time) continue;
+      const kept = filtered(shard, (ticket) => ticket.validUntil >= time || isSpared(ticket));
+      if (kept.count > 0) shards.set(index, kept);
+      else shards.delete(index);
+      dirty.add(index);
+    }
   }
 
   function prune() {
     const now = clock.now();
-    if (count <= MAX_TICKETS && Math.abs(now - prunedAt) < PRUNE_EVERY_MS) return;
+    if (count() <= MAX_TICKETS && Math.abs(now - prunedAt) < PRUNE_EVERY_MS) return;
     prunedAt = now;
-    const cutoff = now - KEPT_AFTER_EXPIRY_MS;
-    const suspects = everyShard().filter((index) => !(packed.get(index)?.firstExpiry >= cutoff));
-    for (const ticket of ticketsIn(suspects)) if (ticket.validUntil < cutoff) remove(ticket);
-    if (count <= MAX_TICKETS) return;
-    const byExpiry = all().sort((a, b) => a.validUntil - b.validUntil);
-    byExpiry.slice(0, count - MAX_TICKETS * 0.9).forEach(remove);
+    dropBefore(now - KEPT_AFTER_EXPIRY_MS);
+    if (count() <= MAX_TICKETS) return;
+    const byExpiry = all().sort((a, b) => a.validUntil - b.validUntil || a.number - b.number);
+    const first = byExpiry.at(-MAX_TICKETS * 0.9);
+    dropBefore(
+      first.validUntil + 1,
+      (one) => one.validUntil === first.validUntil && one.number >= first.number,
+    );
   }
 
   /** Rows are saved before the cursors, so a cursor on disk never claims rows that are not. */
   async function write() {
-    if (edition !== shelf.edition()) for (const index of everyShard()) dirty.add(index);
+    if (edition !== shelf.edition()) for (const index of shards.keys()) dirty.add(index);
     edition = shelf.edition();
     const { feeds } = store.getState();
     const indexes = [...dirty];
     dirty.clear();
-    const isEmpty = (index) => shardAt(index).size === 0;
-    const filled = indexes.filter((index) => !isEmpty(index));
     const saved = await shelf.save(
-      filled.map((index) => [PREFIX + index, packRows(shards.get(index).values())]),
-      indexes.filter(isEmpty).map((index) => PREFIX + index),
+      indexes.filter((index) => shards.has(index)).map((index) => [PREFIX + index, shards.get(index)]),
+      indexes.filter((index) => !shards.has(index)).map((index) => PREFIX + index),
     );
     if (saved) await shelf.save([[CURSORS, feeds]]);
     else for (const index of indexes) dirty.add(index);
@@ -89,7 +85,7 @@ export function createTicketCache({ shelf, clock }) {
   function save() {
     clearTimeout(saveTimer);
     saveTimer = null;
-    if (count !== store.getState().count) store.setState({ count });
+    if (count() !== store.getState().count) store.setState({ count: count() });
     return (saving = saving.then(write));
   }
 
@@ -114,12 +110,9 @@ export function createTicketCache({ shelf, clock }) {
       const entries = new Map(await shelf.entries(PREFIX));
       const feeds = Object.entries(entries.get(CURSORS) ?? {});
       entries.delete(CURSORS);
-      for (const [name, shard] of entries) {
-        packed.set(Number(name.slice(PREFIX.length)), shard);
-        count += shard.rows.length;
-      }
+      for (const [name, shard] of entries) shards.set(Number(name.slice(PREFIX.length)), shard);
       const recent = feeds.filter(([, { at }]) => at === null || clock.now() - at < CURSOR_LIFE_MS);
-      store.setState({ count, feeds: Object.fromEntries(recent) });
+      store.setState({ count: count(), feeds: Object.fromEntries(recent) });
     },
 
     /** Takes a page of a service's feed in. */
@@ -128,7 +121,7 @@ export function createTicketCache({ shelf, clock }) {
       prune();
       const { feeds } = store.getState();
       const at = more ? (feeds[serviceId]?.at ?? null) : clock.now();
-      store.setState({ count, feeds: { ...feeds, [serviceId]: { cursor, at } } });
+      store.setState({ count: count(), feeds: { ...feeds, [serviceId]: { cursor, at } } });
     },
 
     /** Marks a ticket that this phone admitted, until the feed brings the server's word on it. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { digestCode, readCode, recordedScan, writeCode } from '@fleet-ticketing/rules/ticketCode';
 import { judge } from '@fleet-ticketing/rules/verdict';
 import { UNNOTICED_MS } from '../api/connection.js';
-import { cachedTicket } from './cacheRows.js';
+import { cachedTicket } from './cachedTicket.js';
 import { CHECK, firstUseIn, isAdmission, isUnanswered } from './scans.js';
 
 /** How long a well-formed code that the cache lacks waits for the server. */
@@ -136,14 +136,12 @@ export function createChecker({
     }
 
     // Until a verdict is on screen the record says "unknown", so that a scan cut short by a kill admits nobody.
+    const begun = Date.now();
     await queue.add({ ...queued, ...recordOf(scan, 'unknown', { asked: true }) }, { hold: true });
     const asking = ask(scan);
     const showWait = setTimeout(show, UNNOTICED_MS, scan);
-    const answer = await within(
-      here.unverified ? uncachedWaitMs : connection.quickMs,
-      asking,
-      connection.markSlow,
-    );
+    const patience = (here.unverified ? uncachedWaitMs : connection.quickMs) - (Date.now() - begun);
+    const answer = await within(patience, asking, connection.markSlow);
     clearTimeout(showWait);
     // A 401 has put Sign-in on screen. Nobody saw a verdict, and the record rightly says so.
     if (closed) return undefined;

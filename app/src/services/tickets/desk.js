@@ -1,7 +1,7 @@
 import { digestCode, readCode } from '@fleet-ticketing/rules/ticketCode';
 import { Failure } from '../failure.js';
 import { createAttempts } from '../sync/attempts.js';
-import { cachedTicket } from './cacheRows.js';
+import { cachedTicket } from './cachedTicket.js';
 
 // Storing the list of sales takes a slow phone longer than painting the QR, which goes first.
 const AFTER_PAINT_MS = 250;

@@ -1,4 +1,4 @@
-import { cachedTicket } from './cacheRows.js';
+import { cachedTicket } from './cachedTicket.js';
 import { isUnanswered } from './scans.js';
 
 const PULL_EVERY_MS = 4000;
