@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GAP } from '../core/theme.js';
 
 export const layout = StyleSheet.create({
@@ -11,5 +11,6 @@ export const layout = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-  hidden: { display: 'none' },
+  /** Out of sight and reach. A browser keeps it laid out, and so shows it sooner. */
+  hidden: Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' },
 });

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { groupCode } from '@fleet-ticketing/rules/ticketCode';
 import { PRINT } from '../../core/palette.js';
 import { GAP, RADIUS } from '../../core/theme.js';
@@ -10,10 +11,8 @@ import { Words } from '../atoms/Words.jsx';
 import { DetailRows } from '../molecules/DetailRows.jsx';
 
 /** The ticket as the passenger sees it: black on white in either theme. */
-export function TicketFace({ ticket, format }) {
+export const TicketFace = memo(function TicketFace({ ticket, format }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const size = Math.round(Math.max(190, Math.min(width - 4 * GAP, height * 0.38, 340)));
   const { status } = ticket;
   return (
     <View style={styles.face}>
@@ -21,7 +20,7 @@ export function TicketFace({ ticket, format }) {
         <StatusBadge tone={STATUS_TONES[status]} label={t(`status.${status}`)} style={styles.badge} />
       )}
       <View style={styles.code}>
-        <TicketQr code={ticket.qrPayload} size={size} label={t('ticket.qr')} />
+        <TicketQr code={ticket.qrPayload} label={t('ticket.qr')} />
         <Words selectable bold centred color={PRINT.ink} testID="ticket-code" style={styles.letters}>
           {groupCode(ticket.qrPayload)}
         </Words>
@@ -38,7 +37,7 @@ export function TicketFace({ ticket, format }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { explain } from '../../core/i18n.js';
 import { GAP } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';
 import { STATUS_TONES, verdictName } from '../../styles/statusTones.js';
+import { Flash } from '../atoms/Flash.jsx';
 import { Icon } from '../atoms/Icon.jsx';
 import { StatusBadge } from '../atoms/StatusBadge.jsx';
 import { Words } from '../atoms/Words.jsx';
@@ -14,7 +15,6 @@ import { Words } from '../atoms/Words.jsx';
 const FRESH_MS = 6000;
 // The flash follows the verdict, so that it does not hold up its first frame.
 const FLASH_AFTER_MS = 60;
-const FLASH_MS = 250;
 
 function linesOf(name, { ticket, at }, format, t) {
   if (name === 'unknown' || name === 'unverified') return [t(`check.${name}`)];
@@ -47,24 +47,33 @@ function contentOf(scan, format, t) {
   };
 }
 
+/** The room for a verdict, which scrolls under large text. It stands apart so that a verdict does not redraw it. */
+export function VerdictFrame({ children }) {
+  return (
+    <ScrollView
+      aria-live={Platform.OS === 'web' ? 'assertive' : undefined}
+      bounces={false}
+      style={styles.frame}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** The latest scan's verdict, by colour, icon and word. Each new one flashes and bears its number and time. */
 export function VerdictPanel({ scan, routeName, format }) {
   const { t } = useTranslation();
-  const { tones, colors } = useTheme();
+  const { tones } = useTheme();
   const [paled, setPaled] = useState(scan);
-  const [flash] = useState(() => new Animated.Value(0));
+  const flash = useRef(null);
   useEffect(() => {
     if (!scan?.result) return undefined;
-    const fade = (toValue, duration, delay) =>
-      Animated.timing(flash, { toValue, duration, delay, useNativeDriver: Platform.OS !== 'web' });
-    const flashing = Animated.sequence([fade(0.5, 40, FLASH_AFTER_MS), fade(0, FLASH_MS)]);
-    flashing.start();
-    const timer = setTimeout(() => setPaled(scan), FRESH_MS);
-    return () => {
-      clearTimeout(timer);
-      flashing.reset();
-    };
-  }, [scan, flash]);
+    const timers = [
+      setTimeout(flash.current.play, FLASH_AFTER_MS),
+      setTimeout(() => setPaled(scan), FRESH_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [scan]);
 
   const { tone, icon, word, lines } = contentOf(scan, format, t);
   const fresh = Boolean(scan?.result) && scan !== paled;
@@ -78,10 +87,7 @@ export function VerdictPanel({ scan, routeName, format }) {
 
   return (
     <View testID="verdict" style={[styles.panel, { backgroundColor: fill }]}>
-      <ScrollView
-        aria-live={Platform.OS === 'web' ? 'assertive' : undefined}
-        contentContainerStyle={[layout.column, styles.content]}
-      >
+      <View style={[layout.column, styles.content]}>
         <View style={layout.row}>
           <Icon name={icon} color={ink} size={44} />
           <Words
@@ -103,18 +109,16 @@ export function VerdictPanel({ scan, routeName, format }) {
         <Words size="small" color={ink} style={styles.caption}>
           {caption?.filter(Boolean).join(' · ')}
         </Words>
-      </ScrollView>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.flash, { opacity: flash, backgroundColor: colors.surface }]}
-      />
+      </View>
+      <Flash ref={flash} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 168, maxHeight: '60%' },
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  panel: { minHeight: 168 },
   content: { flexGrow: 1, gap: 2, paddingVertical: 8, paddingHorizontal: GAP },
   flag: { alignSelf: 'flex-start' },
   caption: { marginTop: 'auto' },
-  flash: { pointerEvents: 'none' },
 });

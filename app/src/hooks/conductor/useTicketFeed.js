@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { digestCode } from '@fleet-ticketing/rules/ticketCode';
 import { prepareDecoder } from '../../services/device/decoder';
+import { newId } from '../../services/device/ids.js';
 import { preparePrinter } from '../../services/device/printer';
 import { prepareSignals } from '../../services/device/signals.js';
 import { useOnline, useWork } from '../useWork.js';
@@ -8,6 +10,9 @@ import { useDuty } from './useDuty.js';
 // Late enough not to compete with the first screen.
 const PREPARE_AFTER_MS = 1000;
 const ROSTER_EVERY_MS = 5 * 60_000;
+
+/** Runs the code that every sale and scan needs, so that the first passenger does not wait for it to load. */
+const prepareCodes = () => digestCode({ number: 0, secret: newId() });
 
 /** Keeps the phone ready to check tickets and show sales with no network, whichever screen is open. */
 export function useTicketFeed() {
@@ -28,7 +33,7 @@ export function useTicketFeed() {
   useEffect(() => {
     if (!online) return undefined;
     const timer = setTimeout(
-      () => [prepareDecoder, prepareSignals, preparePrinter].forEach((go) => go()),
+      () => [prepareCodes, prepareDecoder, prepareSignals, preparePrinter].forEach((go) => go()),
       PREPARE_AFTER_MS,
     );
     return () => clearTimeout(timer);

@@ -11,11 +11,19 @@ const INCONCLUSIVE = [401, 408, 429];
  * @returns {(request: object) => Promise<object>} gives the reply's body, or throws a Failure
  */
 export function createHttp({ baseUrl, token, watcher, onSignedOut, adapter }) {
-  const client = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, validateStatus: null, adapter });
-  client.interceptors.request.use((request) => {
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    // The API uses no cookies, and in a browser Axios would wait for one to be looked up before each request.
+    withXSRFToken: false,
+    adapter,
+  });
+  function sign(request) {
     if (token) request.headers.Authorization = `Bearer ${token}`;
     return request;
-  });
+  }
+  client.interceptors.request.use(sign, null, { synchronous: true });
 
   return async (request) => {
     const sentAt = Date.now();

@@ -1,6 +1,7 @@
 import { AboveKeyboard } from '../../../components/atoms/AboveKeyboard.jsx';
 import { Page } from '../../../components/molecules/Page.jsx';
 import { CodeEntry } from '../../../components/organisms/CodeEntry.jsx';
+import { VerdictFrame } from '../../../components/organisms/VerdictPanel.jsx';
 import { Viewfinder } from '../../../components/organisms/Viewfinder.jsx';
 import { useCamera } from '../../../hooks/conductor/useCamera.js';
 import { useDuty } from '../../../hooks/conductor/useDuty.js';
@@ -14,7 +15,9 @@ export function CheckScreen() {
   const { onScreen, onSeen, onTyped } = useScanner(active);
   return (
     <AboveKeyboard>
-      <LatestVerdict routeName={active?.routeName} />
+      <VerdictFrame>
+        <LatestVerdict routeName={active?.routeName} />
+      </VerdictFrame>
       <Page>
         <Viewfinder camera={useCamera()} onSeen={onSeen} />
         <CodeEntry listening={onScreen} onCode={onTyped} />

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { CASH } from '@fleet-ticketing/rules/cash';
 import { readAmount } from '@fleet-ticketing/rules/money';
 import { ActionButton } from '../../../components/atoms/ActionButton.jsx';
 import { Words } from '../../../components/atoms/Words.jsx';
@@ -11,29 +12,42 @@ import { ReceiptButtons } from '../../../components/organisms/ReceiptButtons.jsx
 import { TicketFace } from '../../../components/organisms/TicketFace.jsx';
 import { useReceipt } from '../../../hooks/conductor/useReceipt.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { layout } from '../../../styles/layout.js';
 
 // "Next sale" appears under the thumb that pressed Confirm, whose second tap must not dismiss the ticket.
 const SECOND_TAP_MS = 450;
 
 const FIRST_FRAME_MS = 50;
 
+// Never seen. It gives the hidden ticket all its parts, so that a sale has only to fill them in.
+const BLANK = {
+  status: 'valid',
+  qrPayload: 'TK0.0',
+  fareProduct: '-',
+  quantity: 1,
+  total: '0.00',
+  paymentMethod: CASH,
+  validUntil: 0,
+  routeName: '-',
+};
+
 /** Whether a time has passed since the ticket appeared. */
-function useAfter(ms) {
-  const [passed, setPassed] = useState(false);
+function useAfter(ms, ticket) {
+  const [passedFor, setPassedFor] = useState();
   useEffect(() => {
-    const timer = setTimeout(() => setPassed(true), ms);
+    const timer = ticket && setTimeout(() => setPassedFor(ticket), ms);
     return () => clearTimeout(timer);
-  }, [ms]);
-  return passed;
+  }, [ms, ticket]);
+  return passedFor === ticket;
 }
 
-/** The ticket that was just sold, with the change to give. */
+/** The ticket that was just sold, with the change to give. With no ticket yet it is made ready, out of sight. */
 export function NewTicket({ ticket, tendered, onNext, children }) {
   const { t } = useTranslation();
   const { brand } = useTheme();
   // The passenger waits for the QR, so it is painted before all else.
-  const painted = useAfter(FIRST_FRAME_MS);
-  const resting = !useAfter(SECOND_TAP_MS);
+  const painted = useAfter(FIRST_FRAME_MS, ticket);
+  const resting = !useAfter(SECOND_TAP_MS, ticket);
   const [format, receipt] = [useFormat(), useReceipt(painted ? ticket : null)];
 
   const footer = painted && (
@@ -44,8 +58,8 @@ export function NewTicket({ ticket, tendered, onNext, children }) {
   );
 
   return (
-    <>
-      {tendered ? (
+    <View style={[StyleSheet.absoluteFill, !ticket && layout.hidden]}>
+      {ticket && tendered ? (
         <View style={[styles.change, { backgroundColor: brand.gold }]}>
           <Words role="alert" size="heading" centred color={brand.onGold}>
             {t('sell.change', { amount: format.cents(tendered - readAmount(ticket.total)) })}
@@ -54,10 +68,10 @@ export function NewTicket({ ticket, tendered, onNext, children }) {
       ) : null}
       <Page footer={footer}>
         {children}
-        <TicketFace ticket={ticket} format={format} />
+        <TicketFace ticket={ticket ?? BLANK} format={format} />
         {painted ? <PaperChoice receipt={receipt} /> : null}
       </Page>
-    </>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { useDraft } from '../../../hooks/conductor/useSale.js';
 import { useAttempt } from '../../../hooks/useAttempt.js';
@@ -11,6 +11,8 @@ export function SellScreen() {
   const attempt = useAttempt('sale');
   const { draft, change, clear } = useDraft();
   const ticket = attempt.record;
+  const picked = Boolean(draft.picked);
+  const saleIsNear = useDeferredValue(picked) && picked;
 
   // The form stays mounted under the ticket and is not drawn again for it, so the QR and the next sale come at once.
   const open = ticket || attempt.phase === 'idle' ? null : attempt;
@@ -26,10 +28,10 @@ export function SellScreen() {
 
   return (
     <View style={layout.fill}>
-      <View style={ticket ? layout.hidden : layout.fill}>{form}</View>
-      {ticket ? (
+      <View style={[layout.fill, ticket && layout.hidden]}>{form}</View>
+      {ticket || saleIsNear ? (
         <NewTicket ticket={ticket} tendered={draft.tendered} onNext={nextSale}>
-          {attempt.recovered ? <SaleNotice attempt={attempt} /> : null}
+          {ticket && attempt.recovered ? <SaleNotice attempt={attempt} /> : null}
         </NewTicket>
       ) : null}
     </View>
