@@ -20,7 +20,7 @@ export function findChromium() {
 }
 
 /** A browser that can reach this machine and nothing else. */
-export function launchChromium() {
+export function launchChromium(moreArgs = []) {
   const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic', '--mute-audio'];
-  return chromium.launch({ executablePath: findChromium(), args });
+  return chromium.launch({ executablePath: findChromium(), args: [...args, ...moreArgs] });
 }
