@@ -63,6 +63,10 @@ export function personWith(token, addressOf, now = Date.now) {
     get: (path) => done('GET', path),
     post: (path, body, headers) => done('POST', path, body, headers),
     list: async (path) => (await done('GET', path)).items,
+    async listAll(path, cursor = '') {
+      const { items, nextCursor } = await done('GET', `${path}?cursor=${cursor}`);
+      return nextCursor ? [...items, ...(await person.listAll(path, nextCursor))] : items;
+    },
     operation: (kind, payload, more) => ({ id: randomUUID(), kind, payload, createdAt: iso(now()), ...more }),
     sync: async (...operations) => (await done('POST', '/sync', { operations })).results,
     /** Sends one queued operation, and gives its result. */

@@ -111,12 +111,15 @@ onEachDatabase('checking', (dialect) => {
     }
   });
 
-  test('it is not given back if another check has admitted its holder', async () => {
-    const { ana, ben, cai, code, shown } = await withTicket();
+  test('it passes to the first check that admitted its holder, and only a second admission stays alerted', async () => {
+    const { ana, ben, cai, code, shown, alerts } = await withTicket();
+    const accused = async () => (await alerts()).map(({ facts }) => facts.user).sort();
     await ben.check(code, 'lost');
     await shown(cai, 'valid');
+    await shown(ana, 'valid');
+    assert.deepEqual(await accused(), ['Ana', 'Cai']);
     await shown(ben, 'unknown', { id: 'lost' });
-    assert.equal((await ana.check(code)).result, 'used');
+    assert.deepEqual([(await ana.check(code)).result, await accused()], ['used', ['Ana']]);
   });
 
   test('the time of the scan decides expiry, held between the sale and now', async () => {

@@ -3,6 +3,7 @@ import { Refusal } from '#rules/refusal';
 import { shownCheck } from '#rules/schemas';
 import { readCode, recordedScan } from '#rules/ticketCode';
 import { judge, reconcile } from '#rules/verdict';
+import { withdrawAlert } from '../oversight/alerts.js';
 import { changeTicket, lockTicket } from '../tickets/tickets.js';
 import { insertCheck, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
 
@@ -12,12 +13,17 @@ const UNUSED = { status: 'valid', usedAt: null, usedServiceId: null };
 async function release(tx, ticket) {
   const admission = await tx.db
     .selectFrom('checks')
-    .select(['at', 'serviceId'])
+    .select(['id', 'at', 'serviceId', 'conflict'])
     .where('ticketId', '=', ticket.id)
     .where('shown', '=', sql.lit('valid'))
     .orderBy('id')
     .executeTakeFirst();
   await changeTicket(tx, ticket, admission ? usedBy(admission) : UNUSED);
+  if (admission?.conflict !== 'used') return;
+  // Only the lost reply made that admission look like a second one.
+  await tx.db.updateTable('checks').set({ conflict: null }).where('id', '=', admission.id).execute();
+  const facts = { ticket: `TK${ticket.id}`, reasonCode: 'ticket_used' };
+  await withdrawAlert(tx, ticket.companyId, 'wrongly_admitted', facts);
 }
 
 /** Learns which verdict the phone showed, before or after the server gave its own. */

@@ -19,6 +19,19 @@ export function raiseAlert({ db }, user, kind, { refusal, vehicleId = null, ...f
     .execute();
 }
 
+/** Takes back the earliest alert of a kind that states these facts. */
+export async function withdrawAlert({ db }, companyId, kind, facts) {
+  const alerts = await db
+    .selectFrom('alerts')
+    .select(['id', 'facts'])
+    .where((eb) => eb.and({ companyId, kind }))
+    .orderBy('id')
+    .execute();
+  const statesThem = (stated) => Object.entries(facts).every(([name, value]) => stated[name] === value);
+  const alert = alerts.find((row) => statesThem(JSON.parse(row.facts)));
+  if (alert) await db.deleteFrom('alerts').where('id', '=', alert.id).execute();
+}
+
 function showAlert(row) {
   const [severity, template] = ALERTS[row.kind];
   const facts = JSON.parse(row.facts);

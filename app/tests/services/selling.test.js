@@ -122,10 +122,7 @@ describe("the app's sale", () => {
     phone.fate = () => null;
     await Promise.all(stragglers);
 
-    const all = async (list, cursor = '') => {
-      const { items, nextCursor } = await ana.get(`${path}/${list}?cursor=${cursor}`);
-      return nextCursor ? [...items, ...(await all(list, nextCursor))] : items;
-    };
+    const all = (list) => ana.listAll(`${path}/${list}`);
     const sum = (tickets) => tickets.reduce((cents, ticket) => cents + readAmount(ticket.total), 0);
     const inCash = told.filter(({ paymentMethod }) => paymentMethod === 'cash');
     assert.ok(undone > 100, 'many sales met a fault');

@@ -113,11 +113,6 @@ async function play(world, company, seed, { steps, adjust, tamper }) {
   return { ...seen, scans: [...seen.scans.values()], phones: workers.map(({ phone }) => phone) };
 }
 
-async function allOf(person, path, cursor = '') {
-  const { items, nextCursor } = await person.get(`${path}?cursor=${cursor}`);
-  return nextCursor ? [...items, ...(await allOf(person, path, nextCursor))] : items;
-}
-
 function checkTicket(ticket, { scans, records, alerts }) {
   const number = ticketNumber(ticket.id);
   const own = scans.filter((scan) => scan.number === number);
@@ -133,13 +128,9 @@ function checkTicket(ticket, { scans, records, alerts }) {
     `${ticket.id} is ${ticket.status} after ${admissions.length} admissions`,
   );
 
-  // While a lost reply holds a ticket, the one real admission is refused too, as the design's table has it.
   const extra = admissions.length - (ticket.status === 'used' ? 1 : 0);
   const raised = alerts.filter(({ facts }) => facts.ticket === `TK${number}`).length;
-  assert.ok(
-    raised === extra || (raised === extra + 1 && lostReplies.length > 0),
-    `${ticket.id} has ${raised} alerts for ${extra} double admissions`,
-  );
+  assert.equal(raised, extra, `${ticket.id} has ${raised} alerts for ${extra} double admissions`);
 
   for (const scan of own.filter(({ result }) => result === 'used')) {
     const admitted = admissions.some(({ at }) => at <= scan.at + 2000);
@@ -177,7 +168,7 @@ export async function simulate(world, seed, options) {
 
     const tickets = [];
     for (const { person } of phones) {
-      const sold = await allOf(person, `/cash-sessions/${person.session.id}/tickets`);
+      const sold = await person.listAll(`/cash-sessions/${person.session.id}/tickets`);
       const ids = (list) => list.map(({ id }) => id).sort();
       assert.deepEqual(
         ids(sold),
@@ -193,7 +184,7 @@ export async function simulate(world, seed, options) {
       tickets.push(...sold);
     }
 
-    const alerts = await allOf(company.max, '/alerts');
+    const alerts = await company.max.listAll('/alerts');
     const counts = tickets.map((ticket) => checkTicket(ticket, { scans, records, alerts }));
 
     const states = (list) =>
