@@ -58,7 +58,7 @@ export default [
     plugins: { react, 'react-hooks': hooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: globals['shared-node-browser'],
+      globals: { ...globals['shared-node-browser'], requestAnimationFrame: 'readonly' },
     },
     settings: { react: { version: '19' } },
     rules: {

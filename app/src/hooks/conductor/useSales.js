@@ -33,11 +33,10 @@ export function useSales(session, search) {
   const all = useCachedRead('sales', { id: session.id }, { everyMs: LIVE_EVERY_MS });
   const found = useCachedRead('sales', search ? { id: session.id, search } : null);
   const totals = useCachedRead('totals', { id: session.id }, { everyMs: LIVE_EVERY_MS });
-  const atHand = all.data && {
-    ...all,
-    loadMore: undefined,
-    data: { items: search ? matching(all.data.items, search) : [] },
+  if (!search) return { tickets: all, totals };
+  if (found.data || !all.data) return { tickets: found, totals };
+  return {
+    tickets: { ...all, loadMore: undefined, data: { items: matching(all.data.items, search) } },
+    totals,
   };
-  const searched = found.data ? found : (atHand ?? found);
-  return { tickets: search ? searched : all, totals };
 }

@@ -9,6 +9,12 @@ import { useOnScreen } from '../useOnScreen.js';
 import { useSoon } from '../useSoon.js';
 import { useWork } from '../useWork.js';
 
+function announce(scan, t) {
+  const name = verdictName(scan);
+  const passengers = name === 'valid' ? t('ticket.passengers', { count: scan.ticket.quantity }) : '';
+  signal(name, `${t(`status.${name}`)}. ${passengers}`);
+}
+
 /** The Check screen's scans: `onSeen` takes the camera's reports, and `onTyped` a typed code. */
 export function useScanner(assignment) {
   const { t } = useTranslation();
@@ -24,9 +30,8 @@ export function useScanner(assignment) {
     const letSleep = stayAwake('check');
     const unwatch = checker.store.subscribe(({ latest }) => {
       if (!latest.result) return;
-      const name = verdictName(latest);
-      const passengers = name === 'valid' ? t('ticket.passengers', { count: latest.ticket.quantity }) : '';
-      signal(name, `${t(`status.${name}`)}. ${passengers}`);
+      // Starting the sound would hold up the verdict's frame, so it follows that.
+      requestAnimationFrame(() => setTimeout(announce, 0, latest, t));
     });
     return () => {
       letSleep();

@@ -12,10 +12,7 @@ function useLiveList(name) {
     async act(call) {
       try {
         const record = await call(api);
-        reads.amend(name, (body) => ({
-          ...body,
-          items: body.items.map((old) => (old.id === record.id ? record : old)),
-        }));
+        reads.amend(name, (old) => (old.id === record.id ? record : old));
       } finally {
         reads.refresh();
       }

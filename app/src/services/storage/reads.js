@@ -21,6 +21,8 @@ export function createReads({ api, shelf, clock }) {
   const options = (name, params) => ({
     queryKey: keyOf(name, params),
     async queryFn({ pageParam }) {
+      // The screen is drawn from its last copy first. Sending all that it asks for would hold that up.
+      await new Promise((resolve) => setTimeout(resolve));
       const askedAt = clock.now();
       return { askedAt, body: await api[name]({ ...params, cursor: pageParam ?? undefined }) };
     },
@@ -68,12 +70,14 @@ export function createReads({ api, shelf, clock }) {
     warm: (name, params) => client.prefetchInfiniteQuery(options(name, params)),
     /** Refreshes what is on screen now. The rest refreshes when it is next shown. */
     refresh: () => client.invalidateQueries(),
-    /** Puts what a write returned into every copy of a read. A refresh that began before it is dropped. */
+    /** Changes each item in every copy of a list, by what a write returned. A refresh that began before it is dropped. */
     amend(name, change) {
       client.cancelQueries({ queryKey: [name] });
-      client.setQueriesData({ queryKey: [name] }, (copy) => {
-        return copy && { ...copy, pages: copy.pages.map((page) => ({ ...page, body: change(page.body) })) };
-      });
+      const amended = (page) => ({ ...page, body: { ...page.body, items: page.body.items.map(change) } });
+      client.setQueriesData(
+        { queryKey: [name] },
+        (copy) => copy && { ...copy, pages: copy.pages.map(amended) },
+      );
     },
     /** Replaces one copy with what a write returned. */
     put(name, params, body, askedAt = clock.now()) {

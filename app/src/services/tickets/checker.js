@@ -65,7 +65,7 @@ export function createChecker({
     const cached = scan.code && cache.get(scan.number);
     if (!cached && admission) return { result: 'used', ticket: firstUseIn(admission), offline: true };
     if (!cached) return { result: 'unknown', unverified: Boolean(scan.code) };
-    if (cached.digest !== digestCode(scan.code)) return { result: 'unknown' };
+    if (cached.digest !== scan.digest) return { result: 'unknown' };
     const spent = admission && cached.status === 'valid';
     const ticket = spent ? { ...cached, ...firstUseIn(admission), status: 'used' } : cached;
     return { result: judge(ticket, scan.at), ticket, offline: true };
@@ -100,7 +100,7 @@ export function createChecker({
       result === 'valid'
         ? { ...answer, usedAt: answer.at, usedRouteName: scan.assignment?.routeName }
         : answer;
-    const ticket = ticketId && cachedTicket(ticketId, digestCode(scan.code), facts);
+    const ticket = ticketId && cachedTicket(ticketId, scan.digest, facts);
     const record = recordOf(scan, result, { asked: true, answered: true });
     const saved = await queue.amend(scan.id, { ...record, state: 'confirmed', settledAt: clock.now() });
     // Storage still says that nothing was shown. A sync now keeps a restart from giving the ticket back.
@@ -169,6 +169,7 @@ export function createChecker({
           at: clock.now(),
           code,
           number: code?.number,
+          digest: code && digestCode(code),
           scannedPayload,
           assignment,
         };

@@ -46,7 +46,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
       } catch (failure) {
         if (failure.code === 'price_changed') {
           const priced = (fare) => (fare.name === request.fareProduct ? { ...fare, ...failure.facts } : fare);
-          reads.amend('fares', (body) => ({ ...body, items: body.items.map(priced) }));
+          reads.amend('fares', priced);
         }
         if (failure.definite) reads.refresh();
         throw failure;
@@ -56,10 +56,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
     async voidTicket(id, reason) {
       await queue.drain();
       const ticket = await api.voidTicket(id, reason).finally(reads.refresh);
-      reads.amend('sales', (body) => ({
-        ...body,
-        items: body.items.map((old) => (old.id === id ? ticket : old)),
-      }));
+      reads.amend('sales', (old) => (old.id === id ? ticket : old));
       remember(ticket);
       reads.warm('session');
       if (sale.store.getState().record?.id === id) sale.reset();
