@@ -19,17 +19,20 @@ function showCheck(check, ticket, now) {
 function checkTicket({ store, user, body, now }) {
   return store.write(async (tx) => {
     await tx.lock('user', user.id);
-    const first = await selectCheck(tx, { userId: user.id, key: body.id });
+    const [first, ticket, serviceId] = await Promise.all([
+      selectCheck(tx, { userId: user.id, key: body.id }),
+      scannedTicket(tx, user, body.scannedPayload),
+      serviceOfScan(tx, user, body),
+    ]);
     if (first) return showCheck(first, first.ticketId && (await lockTicket(tx, user, first.ticketId)), now);
 
-    const ticket = await scannedTicket(tx, user, body.scannedPayload);
     const check = {
       companyId: user.companyId,
       userId: user.id,
       key: body.id,
       scannedPayload: recordedScan(body.scannedPayload),
       ticketId: ticket?.id,
-      serviceId: await serviceOfScan(tx, user, body),
+      serviceId,
       at: now,
       verdict: judge(ticket, now),
       usedAt: ticket?.usedAt,

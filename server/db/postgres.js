@@ -1,8 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { withSavepoint } from './savepoint.js';
+import { ask, transactionOn } from './postgresTransaction.js';
 
-const LOCK_SPACES = { user: 1, ticket: 2, company: 3 };
 const DEADLOCK = '40P01';
 const MAX_TRIES = 5;
 
@@ -13,7 +12,13 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** Opens a PostgreSQL database as a store. Any number of processes may share it. */
 export function openPostgres(connectionString) {
-  const pool = new pg.Pool({ connectionString, types, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+  });
   // A lost connection fails the query that uses it. Without these listeners it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -23,14 +28,15 @@ export function openPostgres(connectionString) {
   async function write(work, tries = 1) {
     const client = await pool.connect();
     if (!transactions.has(client)) transactions.set(client, transactionOn(client));
+    const tx = transactions.get(client);
     let broken = false;
     try {
-      await client.query('begin isolation level read committed');
-      const result = await work(transactions.get(client));
-      await client.query('commit');
+      tx.send('begin isolation level read committed');
+      const result = await work(tx);
+      await tx.run('commit');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      await tx.rollBack().catch(() => (broken = true));
       // Two sync batches can take the same tickets in opposite orders.
       if (error.code !== DEADLOCK || tries === MAX_TRIES) throw error;
     } finally {
@@ -42,30 +48,9 @@ export function openPostgres(connectionString) {
   return {
     dialect: 'postgres',
     db,
-    run: runOn(pool),
+    run: async (text, values) => (await ask(pool, text, values)).rows,
     write: (work) => write(work),
     alone: (work) => work(db),
     close: () => pool.end(),
   };
-}
-
-const statementNames = new Map();
-
-function runOn(client) {
-  return async (text, values) => {
-    if (values && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    return (await client.query({ name: statementNames.get(text), text, values })).rows;
-  };
-}
-
-function transactionOn(client) {
-  const held = { query: (...request) => client.query(...request), release() {} };
-  const tx = {
-    dialect: 'postgres',
-    db: new Kysely({ dialect: new PostgresDialect({ pool: { connect: async () => held } }) }),
-    run: runOn(client),
-    lock: (kind, id) => tx.run('select pg_advisory_xact_lock($1, $2)', [LOCK_SPACES[kind], id % 2 ** 31]),
-    savepoint: (work) => withSavepoint(tx, work),
-  };
-  return tx;
 }

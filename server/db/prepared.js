@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { SelectQueryNode, sql } from 'kysely';
 
 class Slot {
   constructor(name) {
@@ -7,6 +7,8 @@ class Slot {
 }
 
 const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+
+const givesRows = (node) => SelectQueryNode.is(node) || Boolean(node.returning);
 
 /**
  * A query on a busy path, built and compiled once for each dialect. Building costs more than running.
@@ -20,7 +22,8 @@ export function prepared(build) {
     const parameters = query.parameters.map((slot) =>
       slot instanceof Slot ? (values[slot.name] ?? null) : slot,
     );
-    return (await connection.run(query.sql, parameters))[0];
+    if (givesRows(query.query)) return (await connection.run(query.sql, parameters))[0];
+    connection.send(query.sql, parameters);
   };
 }
 

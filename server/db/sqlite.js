@@ -64,7 +64,14 @@ function connect(path) {
 
 /** Commits all the writes that are waiting with one fsync. Each has a savepoint, so it fails alone. */
 function groupCommits({ file, db, run }) {
-  const tx = { dialect: 'sqlite', db, run, lock() {}, savepoint: (work) => withSavepoint(tx, work) };
+  const tx = {
+    dialect: 'sqlite',
+    db,
+    run,
+    send: run,
+    lock() {},
+    savepoint: (work) => withSavepoint(tx, work),
+  };
   let waiting = [];
   let draining = null;
 

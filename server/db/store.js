@@ -6,8 +6,9 @@ import { initialSchema } from './migrations/001-initial.js';
  * A store is a connection for reads, with `write(work)` and `close()`.
  *
  * `write` hands `work` a transaction and resolves once that is on disk. A transaction is a connection with
- * `savepoint(work)` and `lock(kind, id)`. Take the lock before reading what you will change: SQLite has one
- * writer at a time, PostgreSQL has not. `work` may be run again, so it must only touch the database.
+ * `savepoint(work)`, `lock(kind, id)`, and `send(sql, parameters)` for a statement whose answer is not waited for.
+ * Take the lock before reading what you will change: SQLite has one writer at a time, PostgreSQL has not.
+ * `work` may be run again, so it must only touch the database.
  */
 export async function openStore(url) {
   const store = /^postgres(ql)?:\/\//i.test(url)
