@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';
+import { WhileShown } from '../atoms/WhileShown.jsx';
 import { Footer } from '../molecules/Footer.jsx';
 import { Placeholder } from '../molecules/Placeholder.jsx';
 import { ReadState } from '../molecules/ReadState.jsx';
@@ -32,33 +33,36 @@ export function RecordList({ read, items = read.data?.items ?? NONE, renderItem,
 
   return (
     <View style={layout.fill}>
-      <LegendList
-        recycleItems
-        showImmediately
-        estimatedItemSize={USUAL_ROW_HEIGHT}
-        drawDistance={height}
-        estimatedListSize={{ width, height }}
-        data={items}
-        extraData={renderItem}
-        keyExtractor={idOf}
-        renderItem={({ item }) => renderItem(item)}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          read.stale || header ? (
-            <View style={[layout.stack, styles.header]}>
-              {read.stale ? <ReadState read={read} /> : null}
-              {header}
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={read.data ? <Placeholder text={empty} /> : <ReadState read={read} />}
-        onEndReached={() => setReadUpTo(items.length)}
-        onEndReachedThreshold={4}
-        refreshing={pulled}
-        onRefresh={refresh}
-      />
+      {/* A browser gives hidden rows no height, so a list that measured them there would lose its place. */}
+      <WhileShown>
+        <LegendList
+          recycleItems
+          showImmediately
+          estimatedItemSize={USUAL_ROW_HEIGHT}
+          drawDistance={height}
+          estimatedListSize={{ width, height }}
+          data={items}
+          extraData={renderItem}
+          keyExtractor={idOf}
+          renderItem={({ item }) => renderItem(item)}
+          style={styles.list}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            read.stale || header ? (
+              <View style={[layout.stack, styles.header]}>
+                {read.stale ? <ReadState read={read} /> : null}
+                {header}
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={read.data ? <Placeholder text={empty} /> : <ReadState read={read} />}
+          onEndReached={() => setReadUpTo(items.length)}
+          onEndReachedThreshold={4}
+          refreshing={pulled}
+          onRefresh={refresh}
+        />
+      </WhileShown>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
