@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { CodeEntry } from '../../src/components/organisms/CodeEntry.jsx';
 import { MapPanel } from '../../src/components/organisms/MapPanel.jsx';
 import '../../src/core/i18n.js';
 import { lightTheme } from '../../src/core/theme.js';
@@ -48,4 +49,21 @@ test("the platform's picker gives a time on the company's clock, whatever the ph
     for (const step of [0, 1]) DateTimePickerAndroid.open.mock.calls[step][0].onValueChange({}, picked);
   }
   expect(onChange.mock.calls).toEqual([['2030-06-02T23:30']]);
+});
+
+test('the code field opens the keyboard when tapped, and takes a lost focus back without it', () => {
+  show(<CodeEntry listening onCode={() => {}} />);
+  const field = () => screen.getByLabelText('Ticket code');
+  const { focus } = TextInput.prototype;
+  /** Whether the field asks for the focus after these events, and whether it would bring the keyboard. */
+  function after(...events) {
+    focus.mockClear();
+    for (const event of events) fireEvent(field(), event);
+    act(() => jest.advanceTimersByTime(100));
+    return [focus.mock.calls.length, field().props.showSoftInputOnFocus];
+  }
+  expect(after()).toEqual([1, false]);
+  expect(after('focus', 'blur')).toEqual([1, false]);
+  expect(after('focus', 'touchEnd', 'blur')).toEqual([1, true]);
+  expect(after('focus', 'blur')).toEqual([1, false]);
 });

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TARGET } from '../../core/theme.js';
+import { onStrayKey } from '../../services/device/strayKeys';
 import { layout } from '../../styles/layout.js';
 import { IconAction } from '../atoms/IconAction.jsx';
 
@@ -16,13 +17,24 @@ export function CodeEntry({ listening, onCode }) {
   const input = useRef(null);
   const text = useRef('');
   const [typing, setTyping] = useState(false);
+  const holding = useRef(false);
+  const [losses, setLosses] = useState(0);
 
   // A field takes up a change of showSoftInputOnFocus only when it is focused anew.
   useEffect(() => {
+    holding.current = false;
     input.current.blur();
     const timer = listening && setTimeout(() => input.current?.focus(), 50);
     return () => clearTimeout(timer);
-  }, [listening, typing]);
+  }, [listening, typing, losses]);
+
+  // A tap elsewhere takes the focus. A browser gets it back with the next character, so that Tab can leave the field.
+  useEffect(() => (listening ? onStrayKey(() => input.current.focus()) : undefined), [listening]);
+  function regainFocus() {
+    if (Platform.OS === 'web' || !holding.current) return;
+    setTyping(false);
+    setLosses(losses + 1);
+  }
 
   function submit(code) {
     input.current.clear();
@@ -46,6 +58,8 @@ export function CodeEntry({ listening, onCode }) {
         submitBehavior="submit"
         blurOnSubmit={false}
         showSoftInputOnFocus={typing}
+        onFocus={() => (holding.current = true)}
+        onBlur={regainFocus}
         onTouchEnd={() => setTyping(true)}
         onChangeText={(typed) => (text.current = typed)}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
