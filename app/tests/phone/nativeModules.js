@@ -40,7 +40,7 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: mockResolving(),
-  createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
+  createAudioPlayer: () => ({ seekTo: async () => {}, play() {}, addListener() {} }),
 }));
 jest.mock('expo-haptics', () => ({
   notificationAsync: mockResolving(),

@@ -20,11 +20,18 @@ const SIGNALS = {
 
 const players = new Map();
 
-/** Loads the sounds, so that the first verdict does not wait for its own. */
+function load(name) {
+  const player = createAudioPlayer(SIGNALS[name].sound);
+  players.set(name, player);
+  // A browser fetches the sound, and never tries again by itself.
+  player.addListener('playbackStatusUpdate', ({ error }) => error && players.delete(name) && player.remove());
+}
+
+/** Loads the sounds that are missing, so that a verdict does not wait for its own. */
 export function prepareSignals() {
-  if (players.size > 0) return;
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(() => {});
-  for (const [name, { sound }] of Object.entries(SIGNALS)) players.set(name, createAudioPlayer(sound));
+  if (players.size === 0)
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(() => {});
+  for (const name of Object.keys(SIGNALS)) if (!players.has(name)) load(name);
 }
 
 /** Tells a verdict to the ear, the hand and the screen reader. The screen has already told it to the eye. */
