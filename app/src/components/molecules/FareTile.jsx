@@ -6,12 +6,18 @@ import { Icon } from '../atoms/Icon.jsx';
 import { Tappable } from '../atoms/Tappable.jsx';
 import { Words } from '../atoms/Words.jsx';
 
-export const FareTile = memo(function FareTile({ fare, price, chosen, onPick }) {
+export const FareTile = memo(function FareTile({ fare, price, chosen, disabled, onPick }) {
   const { colors, tones } = useTheme();
   const ink = chosen ? colors.onPrimary : colors.onSurface;
   const look = { backgroundColor: chosen ? colors.primary : colors.surface, borderColor: tones.brand.solid };
   return (
-    <Tappable role="radio" aria-checked={chosen} onPress={() => onPick(fare)} style={[styles.tile, look]}>
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onPick(fare)}
+      style={[styles.tile, look]}
+    >
       <Words bold color={ink}>
         {fare.name}
       </Words>

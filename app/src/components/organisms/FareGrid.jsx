@@ -7,7 +7,7 @@ import { Placeholder } from '../molecules/Placeholder.jsx';
 const TILE_WIDTH = 140;
 
 /** The fares as large tiles: two across, or one where large text needs the room. */
-export const FareGrid = memo(function FareGrid({ fares, chosenName, format, empty, onPick }) {
+export const FareGrid = memo(function FareGrid({ fares, chosenName, format, empty, disabled, onPick }) {
   const { width, fontScale } = useWindowDimensions();
   const columns = width / fontScale >= 2 * TILE_WIDTH ? 2 : 1;
   return (
@@ -15,7 +15,7 @@ export const FareGrid = memo(function FareGrid({ fares, chosenName, format, empt
       key={columns}
       role="radiogroup"
       data={fares}
-      extraData={chosenName}
+      extraData={[chosenName, disabled]}
       numColumns={columns}
       keyExtractor={(fare) => fare.name}
       renderItem={({ item }) => (
@@ -23,6 +23,7 @@ export const FareGrid = memo(function FareGrid({ fares, chosenName, format, empt
           fare={item}
           price={format.money(item.price)}
           chosen={item.name === chosenName}
+          disabled={disabled}
           onPick={onPick}
         />
       )}

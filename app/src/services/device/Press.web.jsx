@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import './press.css';
 
-const MARK = { press: '' };
 const PRESS_KEYS = ['Enter', ' '];
 
 /**
@@ -14,9 +13,9 @@ const PRESS_KEYS = ['Enter', ' '];
 export function Press({ role, disabled, onPress, atLift, ...props }) {
   function pressAtLift(event) {
     const [{ clientX, clientY }] = event.changedTouches;
-    if (!event.cancelable || !event.currentTarget.contains(document.elementFromPoint(clientX, clientY)))
-      return;
-    event.preventDefault();
+    if (!event.currentTarget.contains(document.elementFromPoint(clientX, clientY))) return;
+    // After a slip the lift cannot be cancelled, and brings no click either.
+    if (event.cancelable) event.preventDefault();
     onPress();
   }
 
@@ -29,7 +28,7 @@ export function Press({ role, disabled, onPress, atLift, ...props }) {
   return (
     <View
       role={role}
-      dataSet={MARK}
+      dataSet={{ press: atLift ? 'lift' : 'click' }}
       aria-disabled={disabled}
       tabIndex={disabled ? -1 : 0}
       onClick={disabled ? undefined : onPress}

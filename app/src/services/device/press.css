@@ -4,6 +4,11 @@
   user-select: none;
 }
 
+/* A slip of the thumb would otherwise start a pan. */
+[data-press='lift'] {
+  touch-action: none;
+}
+
 [data-press]:not([aria-disabled]) {
   cursor: pointer;
 }

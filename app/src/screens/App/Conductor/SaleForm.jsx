@@ -28,6 +28,7 @@ export function SaleForm({ draft, change, attempt }) {
   if (!fares.data) return <Page read={fares}>{outcome}</Page>;
 
   const { fare, oldPrice, failure } = sale;
+  const [sending, blocked] = [attempt?.phase === 'sending', attempt?.phase === 'doubt'];
   const prices = oldPrice && { fare: fare.name, was: format.money(oldPrice), now: format.money(fare.price) };
   return (
     <>
@@ -39,15 +40,10 @@ export function SaleForm({ draft, change, attempt }) {
         chosenName={fare?.name}
         format={format}
         empty={t('sell.noFares')}
+        disabled={sending || blocked}
         onPick={sale.pick}
       />
-      <SaleBar
-        sale={sale}
-        format={format}
-        online={online}
-        sending={attempt?.phase === 'sending'}
-        blocked={attempt?.phase === 'doubt'}
-      >
+      <SaleBar sale={sale} format={format} online={online} sending={sending} blocked={blocked}>
         {outcome}
         {failure ? <Notice title={t('attempt.sale.undone')} text={explain(failure)} /> : null}
         {prices ? (
