@@ -2,16 +2,15 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform, TextInput } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { HouseLook } from '../../src/components/atoms/HouseLook.jsx';
 import { CodeEntry } from '../../src/components/organisms/CodeEntry.jsx';
 import { MapPanel } from '../../src/components/organisms/MapPanel.jsx';
 import '../../src/core/i18n.js';
-import { lightTheme } from '../../src/core/theme.js';
 import { DateInput } from '../../src/services/device/DateInput';
 
 jest.useFakeTimers();
 
-const show = (element) => render(<PaperProvider theme={lightTheme}>{element}</PaperProvider>);
+const show = (element) => render(<HouseLook>{element}</HouseLook>);
 
 function showMap(hasKey) {
   Constants.expoConfig.extra.maps = { [Platform.OS]: hasKey };
