@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { auditScreen } from '../testing/audit.js';
 import { loseReply, suiteDepot } from '../testing/depot.js';
+import { reportLargeText } from '../testing/largeText.js';
 
 const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 844 };
@@ -40,7 +41,12 @@ async function conductorStates(depot, { phone, ana, load }, look) {
   await look('sell-doubt', 'Checking whether it was sold');
   await phone.context.unrouteAll();
   await look('ticket-recovered', 'Sold');
+  const { code: recovered } = await phone.ticket();
   await phone.tap('Next sale');
+  await phone.context.route(`${depot.world.url}/tickets`, (route) => route.abort(), { times: 1 });
+  await phone.choose(/^Adult/);
+  await phone.tap(/^Confirm/);
+  await look('sell-unsold', 'Not sold');
 
   await phone.tab('Check');
   await look('check');
@@ -60,21 +66,30 @@ async function conductorStates(depot, { phone, ana, load }, look) {
     await phone.verdict(index + 1, word);
     await look(`verdict-${index + 1}`);
   }
+  await ana.check(recovered);
+  await phone.typeCode(recovered);
+  await look('verdict-offline', /from the offline list/);
   await phone.tab('Sell');
   await look('sell-offline');
   await phone.openSyncCentre();
   await look('sync');
-  await phone.tap('Back');
   await phone.setOffline(false);
+  await look('sync-rejected', 'Rejected (1)');
+  await phone.tap('Back');
   await phone.tab('Cash');
   await phone.tap('Add movement');
   await phone.tap('Save');
   await look('cash-form', 'This is required');
   await phone.tap('Cancel');
   await look('cash');
+  const { id } = await ana.sell();
   await phone.tab('Sales');
   await look('sales', 'Totals');
-  await phone.tap(new RegExp(`^TK${voided.id.slice(3)} `));
+  await phone.tap(new RegExp(`^TK${id.slice(3)} `));
+  await phone.tap('Void ticket');
+  await phone.type('Reason', 'Wrong fare');
+  await look('void');
+  await phone.tap('Void ticket');
   await look('ticket-voided', 'Void reason');
 }
 
@@ -133,7 +148,7 @@ async function fillOtherWorkspaces({ load, dev, ana }) {
   await ana.post(`/cash-sessions/${(await ana.openSession()).id}/close`, { countedClose: '30.00' });
 }
 
-describe('targets of 48 points, contrast of 4.5, names for controls, and nothing off the side', () => {
+describe('targets of 48 points, contrast of 4.5, names for controls, whole words, and nothing off the side', () => {
   const depot = suiteDepot();
 
   function audits(title, looks, name, before, walk) {
@@ -141,6 +156,7 @@ describe('targets of 48 points, contrast of 4.5, names for controls, and nothing
       test(`${title}, ${key}`, async (t) => {
         const { largeText, ...options } = LOOKS[key];
         const made = await depot.signedIn(t, name, { ...options, before });
+        if (largeText) await reportLargeText(made.phone.context).then(() => made.phone.page.reload());
         const faults = [];
         await walk(made, async (state, words) => {
           if (words) await made.phone.see(words);

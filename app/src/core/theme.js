@@ -5,6 +5,7 @@ export const RADIUS = 10;
 export const GAP = 12;
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;
+export const TEXT_SIZES = { small: 14, body: 16, title: 18, heading: 22, display: 32 };
 export const FONT = DefaultTheme.fonts.default.fontFamily;
 
 /** Our colours laid over Paper's light or dark theme. */

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { GAP } from '../core/theme.js';
 
 export const layout = StyleSheet.create({
@@ -11,6 +11,8 @@ export const layout = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
+  /** The text of a row that wraps. What stands beside it moves beneath before its words would break. */
+  wordy: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * PixelRatio.getFontScale() },
   /** Out of sight and reach. A browser keeps it laid out, and so shows it sooner. */
   hidden: Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' },
 });

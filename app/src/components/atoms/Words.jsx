@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { FONT } from '../../core/theme.js';
+import { FONT, TEXT_SIZES } from '../../core/theme.js';
 
 /** Text in one of the app's sizes. `muted` is for what supports the main line. */
 export const Words = memo(function Words({ size = 'body', bold, muted, centred, color, style, ...props }) {
@@ -18,11 +18,11 @@ export const Words = memo(function Words({ size = 'body', bold, muted, centred, 
 const styles = StyleSheet.create({
   // A name in a right-to-left script would otherwise jump to the other side.
   start: { textAlign: 'left', fontFamily: FONT },
-  small: { fontSize: 14 },
-  body: { fontSize: 16 },
-  title: { fontSize: 18, fontWeight: 'bold' },
-  heading: { fontSize: 22, fontWeight: 'bold' },
-  display: { fontSize: 32, fontWeight: 'bold' },
+  small: { fontSize: TEXT_SIZES.small },
+  body: { fontSize: TEXT_SIZES.body },
+  title: { fontSize: TEXT_SIZES.title, fontWeight: 'bold' },
+  heading: { fontSize: TEXT_SIZES.heading, fontWeight: 'bold' },
+  display: { fontSize: TEXT_SIZES.display, fontWeight: 'bold' },
   bold: { fontWeight: 'bold' },
   centred: { textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../core/theme.js';
+import { layout } from '../../styles/layout.js';
 import { STATUS_TONES } from '../../styles/statusTones.js';
 import { StatusBadge } from '../atoms/StatusBadge.jsx';
 import { Tappable } from '../atoms/Tappable.jsx';
@@ -41,7 +42,7 @@ export function StatusCard({ status, title, lines = [], aside, children, ...pres
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, borderLeftWidth: 8 },
   body: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8, padding: 10 },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  main: { ...layout.wordy, gap: 2 },
   side: { alignItems: 'flex-end', justifyContent: 'space-between', gap: 4, maxWidth: '100%' },
   footer: { gap: 8, paddingHorizontal: 10, paddingBottom: 10 },
 });

@@ -15,12 +15,14 @@ export const ScanRow = memo(function ScanRow({ scan, format }) {
   return (
     <View style={layout.row}>
       <Icon name={name} color={ink} />
-      <Words
-        style={layout.fill}
-      >{`${scan.serial}. ${t(`status.${name}`)}${scan.ticket ? ` · TK${scan.number}` : ''}`}</Words>
-      <Words size="small" muted>
-        {format.exactTime(scan.at)}
-      </Words>
+      <View style={[layout.wrap, layout.fill]}>
+        <Words
+          style={layout.wordy}
+        >{`${scan.serial}. ${t(`status.${name}`)}${scan.ticket ? ` · TK${scan.number}` : ''}`}</Words>
+        <Words size="small" muted>
+          {format.exactTime(scan.at)}
+        </Words>
+      </View>
     </View>
   );
 });
