@@ -25,7 +25,7 @@ describe('thumbs, keys and long lists, in the browser', () => {
     const held = new Promise((resolve) => phone.context.route('**/tickets', resolve));
     await slideOnConfirm(phone, 60, -10);
     await phone.page.getByRole('radio', { name: /^Child/, disabled: true }).click({ force: true });
-    assert.equal(await phone.button(/^Confirm/).innerText(), 'Confirm €2.50');
+    assert.equal(await phone.button(/^Confirm/).innerText(), 'Confirm €2.50\n1 × Adult');
     await (await held).continue();
     await phone.ticket();
     assert.deepEqual(

@@ -1,8 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from './Icon.jsx';
 import { Tappable } from './Tappable.jsx';
 import { Words } from './Words.jsx';
+
+const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle', maxFontSizeMultiplier: 1.2 };
 
 function looksOf({ colors, tones, brand }, kind) {
   return {
@@ -15,9 +17,10 @@ function looksOf({ colors, tones, brand }, kind) {
   }[kind];
 }
 
-/** A button whose label wraps, where Paper's own would cut it short under large text. */
+/** A button whose label wraps, where Paper's own would cut it short under large text. `detail` is a second line. */
 export function ActionButton({
   label,
+  detail,
   icon,
   kind = 'primary',
   large,
@@ -28,6 +31,11 @@ export function ActionButton({
   ...props
 }) {
   const { fill, edge = fill, ink } = looksOf(useTheme(), disabled ? 'disabled' : kind);
+  const words = (
+    <Words size={large ? 'title' : 'body'} bold centred color={ink} style={styles.label}>
+      {label}
+    </Words>
+  );
   return (
     <Tappable
       disabled={Boolean(disabled || busy || resting)}
@@ -41,9 +49,16 @@ export function ActionButton({
       {...props}
     >
       {busy ? <ActivityIndicator color={ink} /> : icon && <Icon name={icon} color={ink} size={18} />}
-      <Words size={large ? 'title' : 'body'} bold centred color={ink} style={styles.label}>
-        {label}
-      </Words>
+      {detail ? (
+        <View style={styles.label}>
+          {words}
+          <Words aria-hidden testID="button-detail" size="small" centred color={ink} {...ONE_LINE}>
+            {detail}
+          </Words>
+        </View>
+      ) : (
+        words
+      )}
     </Tappable>
   );
 }

@@ -73,6 +73,7 @@ export function SaleBar({ sale, format, online, sending, blocked, children }) {
         busy={sending}
         disabled={!fare || blocked}
         label={fare ? t('sell.confirm', { amount: format.cents(total) }) : t('sell.choose')}
+        detail={fare && `${quantity} × ${fare.name}`}
         onPress={sale.confirm}
       />
     </Footer>
