@@ -32,7 +32,7 @@ describe('checking, through the camera', () => {
     await phone.openSession();
     const [{ picture }] = await sellMany(phone, 1);
     await phone.showCamera(picture);
-    assert.match(await phone.verdict(1, 'Valid'), /Adult · 1 passenger\n1 Harbour\nValid until/);
+    assert.match(await phone.verdict(1, 'Valid'), /1 passenger · Adult\n1 Harbour\nValid until/);
     await sleep(4000);
     await phone.verdict(1, 'Valid');
     assert.equal((await checksBy(ana)).length, 1);
@@ -90,7 +90,10 @@ describe('checking, through the camera', () => {
     await phone.see('The camera is not allowed, or there is none');
     await phone.field('Ticket code').and(phone.page.locator(':focus')).waitFor();
     await phone.page.keyboard.type(`${elsewhere.qrPayload}\n`);
-    assert.match(await phone.verdict(1, 'Valid'), /3 passengers\n2 Airport\n.*\nSold on another route/);
+    assert.match(
+      await phone.verdict(1, 'Valid'),
+      /3 passengers · Adult\n2 Airport\n.*\nSold on another route/,
+    );
     await phone.page.keyboard.type(`${voided.qrPayload.toLowerCase()}\n`);
     assert.match(await phone.verdict(2, 'Expired'), /Voided/);
   });

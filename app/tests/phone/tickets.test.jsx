@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { Camera } from 'expo-camera';
@@ -66,6 +67,17 @@ test('acceptance 1 and 9: connect, sign in, open a session, sell, share, print, 
   ]);
   const felt = Platform.OS === 'ios' ? Haptics.notificationAsync : Vibration.vibrate;
   expect(new Set(felt.mock.calls.map(String)).size).toBe(2);
+
+  await AsyncStorage.multiSet.withImplementation(
+    () => Promise.reject(new Error('The disk is full')),
+    async () => {
+      fireEvent(screen.getByLabelText('Ticket code'), 'submitEditing', { nativeEvent: { text: code } });
+      await see('Not checked');
+    },
+  );
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Not checked'),
+  );
 
   await setAppState('background');
   expect(screen.queryByTestId('camera')).toBeNull();

@@ -20,7 +20,7 @@ function linesOf(name, { ticket, at }, format, t) {
   if (name === 'unknown' || name === 'unverified') return [t(`check.${name}`)];
   const when = (time) => format.when(time, at);
   const fare =
-    ticket.fareProduct && `${ticket.fareProduct} · ${t('ticket.passengers', { count: ticket.quantity })}`;
+    ticket.fareProduct && `${t('ticket.passengers', { count: ticket.quantity })} · ${ticket.fareProduct}`;
   const until = ticket.validUntil && t('check.until', { time: when(ticket.validUntil) });
   if (name === 'valid') return [fare, ticket.routeName, until];
   if (name === 'expired') {
@@ -88,17 +88,23 @@ export function VerdictPanel({ scan, routeName, format }) {
   return (
     <View testID="verdict" style={[styles.panel, { backgroundColor: fill }]}>
       <View style={[layout.column, styles.content]}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.head]}>
           <Icon name={icon} color={ink} size={44} />
-          <Words
-            testID="verdict-word"
-            size={word.length > 14 ? 'heading' : 'display'}
-            color={ink}
-            maxFontSizeMultiplier={1.4}
-            style={layout.fill}
-          >
-            {word}
-          </Words>
+          <View style={layout.fill}>
+            <Words
+              testID="verdict-word"
+              size={word.length > 14 ? 'heading' : 'display'}
+              color={ink}
+              maxFontSizeMultiplier={1.4}
+            >
+              {word}
+            </Words>
+            {caption ? (
+              <Words size="small" color={ink}>
+                {caption.filter(Boolean).join(' · ')}
+              </Words>
+            ) : null}
+          </View>
         </View>
         {lines.filter(Boolean).map((line, index) => (
           <Words key={index} size={index === 0 && scan?.ticket ? 'title' : 'body'} color={ink}>
@@ -106,9 +112,6 @@ export function VerdictPanel({ scan, routeName, format }) {
           </Words>
         ))}
         {elsewhere ? <StatusBadge tone="warning" label={t('check.otherRoute')} style={styles.flag} /> : null}
-        <Words size="small" color={ink} style={styles.caption}>
-          {caption?.filter(Boolean).join(' · ')}
-        </Words>
       </View>
       <Flash ref={flash} />
     </View>
@@ -118,7 +121,7 @@ export function VerdictPanel({ scan, routeName, format }) {
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   panel: { minHeight: 168 },
-  content: { flexGrow: 1, gap: 2, paddingVertical: 8, paddingHorizontal: GAP },
+  content: { gap: 2, paddingVertical: 8, paddingHorizontal: GAP },
+  head: { marginBottom: 4 },
   flag: { alignSelf: 'flex-start' },
-  caption: { marginTop: 'auto' },
 });

@@ -10,6 +10,7 @@ import { useSoon } from '../useSoon.js';
 import { useWork } from '../useWork.js';
 
 function announce(scan, t) {
+  if (scan.failure) return signal('unverified', t('check.notChecked'));
   const name = verdictName(scan);
   const passengers = name === 'valid' ? t('ticket.passengers', { count: scan.ticket.quantity }) : '';
   signal(name, `${t(`status.${name}`)}. ${passengers}`);
@@ -29,7 +30,7 @@ export function useScanner(assignment) {
     if (!onScreen) return undefined;
     const letSleep = stayAwake('check');
     const unwatch = checker.store.subscribe(({ latest }) => {
-      if (!latest.result) return;
+      if (!latest.result && !latest.failure) return;
       // Starting the sound would hold up the verdict's frame, so it follows that.
       requestAnimationFrame(() => setTimeout(announce, 0, latest, t));
     });
