@@ -79,6 +79,24 @@ describe("the app's sale", () => {
     assert.equal(state().phase, 'idle');
   });
 
+  test('the stored list of sales takes each new ticket, and is cut back to a page before it grows large', async (t) => {
+    const { ana, phone, state } = await atWork(t);
+    const params = { id: ana.session.id };
+    await phone.reads.warm('sales', params);
+    let last;
+    for (let count = 0; count < 320; count += 1) {
+      await phone.desk.sell(ana.sale());
+      last = state().record;
+      phone.desk.sale.reset();
+    }
+    await sleep(300);
+    await eventually(() => {
+      const { items } = phone.reads.peek('sales', params).body;
+      assert.equal(items[0].id, last.id);
+      assert.ok(items.length <= 300, `${items.length} are listed`);
+    });
+  });
+
   test('500 sales with requests and replies dropped or delayed, and kills, match to the cent', async (t) => {
     const { ana, phone, state, path } = await atWork(t);
     const random = seeded(500);

@@ -5,6 +5,8 @@ import { cachedTicket } from './cachedTicket.js';
 
 // Storing the list of sales takes a slow phone longer than painting the QR, which goes first.
 const AFTER_PAINT_MS = 250;
+// The list is stored as one value after each sale. Past this it is fetched anew, which cuts it back to a page.
+const MAX_LISTED = 300;
 
 /** The conductor's online work: selling, voiding, and opening and closing the session. */
 export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgainMs }) {
@@ -19,6 +21,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
     if (!listed || listed.body.items.some(({ id }) => id === ticket.id)) return;
     const items = [ticket, ...listed.body.items];
     reads.put('sales', params, { ...listed.body, items }, listed.askedAt);
+    if (items.length > MAX_LISTED) reads.warm('sales', params);
   }
 
   let listing;
