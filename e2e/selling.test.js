@@ -57,6 +57,37 @@ describe('selling, in the browser', () => {
     await phone.see('€6.00 · Card');
   });
 
+  test('the second tap of a double tap does not confirm a price that the first found changed', async (t) => {
+    const { phone, load, sold } = await depot.conducting(t, 'Sell');
+    await phone.choose(/^Adult/);
+    await load('fares', 'name,price\nAdult,3.00');
+    await phone.button(/^Confirm/).evaluate((button) => {
+      const tapAgain = () => button.textContent.includes('3.00') && button.click();
+      new MutationObserver(tapAgain).observe(button, { subtree: true, characterData: true, childList: true });
+    });
+    await phone.tap('Confirm €2.50');
+    await phone.page.waitForTimeout(1000);
+    assert.deepEqual(await sold(), []);
+    await phone.see('The price has changed');
+  });
+
+  test('a kill in the instant that the ticket appears does not hide the sale', async (t) => {
+    const { phone } = await depot.conducting(t, 'Sell');
+    await phone.page.evaluate(() => {
+      const observer = new MutationObserver(() => {
+        if (!/TK[1-9]/.test(document.body.textContent)) return;
+        observer.disconnect();
+        setTimeout(() => (window.storedAtKill = { ...localStorage }));
+      });
+      observer.observe(document.body, { subtree: true, characterData: true, childList: true });
+    });
+    const { code } = await phone.sell();
+    await phone.page.evaluate(() => Object.assign(localStorage, window.storedAtKill));
+    await phone.page.reload();
+    await phone.see('Sold');
+    assert.equal((await phone.ticket()).code, code);
+  });
+
   test('field case: after a lost reply and a kill, the conductor is shown the one ticket before selling again', async (t) => {
     const { phone, sold, ana } = await depot.conducting(t, 'Sell');
     await phone.context.route('**/tickets', (route) =>

@@ -105,6 +105,7 @@ export async function openPhone(browser, url, { camera = true, otherHost, ...opt
     async sell(fare = /^Adult/) {
       await phone.choose(fare);
       await phone.tap(/^Confirm/);
+      await page.getByRole('button', { name: 'Next sale', disabled: false }).waitFor();
       return phone.ticket();
     },
     async ticket() {

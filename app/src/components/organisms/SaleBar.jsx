@@ -71,6 +71,7 @@ export function SaleBar({ sale, format, online, sending, blocked, children }) {
         kind="accent"
         online={online}
         busy={sending}
+        resting={sale.resting}
         disabled={!fare || blocked}
         label={fare ? t('sell.confirm', { amount: format.cents(total) }) : t('sell.choose')}
         detail={fare && `${quantity} × ${fare.name}`}

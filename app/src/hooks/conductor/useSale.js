@@ -3,6 +3,7 @@ import { CASH, likelyTenders } from '@fleet-ticketing/rules/cash';
 import { MAX_AMOUNT, readAmount } from '@fleet-ticketing/rules/money';
 import { MAX_QUANTITY } from '@fleet-ticketing/rules/sale';
 import { refreshAccount } from '../../stores/signIn.js';
+import { SECOND_TAP_MS, useAfter } from '../useAfter.js';
 import { useCompany } from '../useFormat.js';
 import { usePreference } from '../usePreference.js';
 import { useWork } from '../useWork.js';
@@ -29,6 +30,8 @@ export function useSale({ draft, change, fares, session, assignment }) {
   const tenders = fare && method === CASH ? likelyTenders(total) : [];
   const tendered = tenders.includes(draft.tendered) ? draft.tendered : null;
   const priceChanged = Boolean(fare) && fare.price !== draft.picked.price;
+  // A refusal can bring the new price between the two taps of a double tap, and the second must not confirm it unseen.
+  const priceSeen = useAfter(SECOND_TAP_MS, priceChanged && fare);
 
   async function confirm() {
     const request = { sessionId: session.id, assignmentId: assignment?.id, paymentMethod: method };
@@ -54,6 +57,7 @@ export function useSale({ draft, change, fares, session, assignment }) {
     failure: draft.failure,
     maxQuantity: fare ? Math.min(MAX_QUANTITY, Math.floor(MAX_AMOUNT / price)) : MAX_QUANTITY,
     oldPrice: priceChanged ? draft.picked.price : null,
+    resting: priceChanged && !priceSeen,
     pick: useCallback((picked) => change({ picked }), [change]),
     setQuantity: (quantity) => change({ quantity }),
     tender: (amount) => change({ tendered: amount === tendered ? null : amount }),

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -11,11 +10,9 @@ import { PaperChoice } from '../../../components/organisms/PaperChoice.jsx';
 import { ReceiptButtons } from '../../../components/organisms/ReceiptButtons.jsx';
 import { TicketFace } from '../../../components/organisms/TicketFace.jsx';
 import { useReceipt } from '../../../hooks/conductor/useReceipt.js';
+import { SECOND_TAP_MS, useAfter } from '../../../hooks/useAfter.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { layout } from '../../../styles/layout.js';
-
-// "Next sale" appears under the thumb that pressed Confirm, whose second tap must not dismiss the ticket.
-const SECOND_TAP_MS = 450;
 
 const FIRST_FRAME_MS = 50;
 
@@ -31,22 +28,13 @@ const BLANK = {
   routeName: '-',
 };
 
-/** Whether a time has passed since the ticket appeared. */
-function useAfter(ms, ticket) {
-  const [passedFor, setPassedFor] = useState();
-  useEffect(() => {
-    const timer = ticket && setTimeout(() => setPassedFor(ticket), ms);
-    return () => clearTimeout(timer);
-  }, [ms, ticket]);
-  return passedFor === ticket;
-}
-
 /** The ticket that was just sold, with the change to give. With no ticket yet it is made ready, out of sight. */
 export function NewTicket({ ticket, tendered, onNext, children }) {
   const { t } = useTranslation();
   const { brand } = useTheme();
   // The passenger waits for the QR, so it is painted before all else.
   const painted = useAfter(FIRST_FRAME_MS, ticket);
+  // "Next sale" appears under the thumb that pressed Confirm, whose second tap must not dismiss the ticket.
   const resting = !useAfter(SECOND_TAP_MS, ticket);
   const [format, receipt] = [useFormat(), useReceipt(painted ? ticket : null)];
 
