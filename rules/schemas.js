@@ -8,7 +8,6 @@ import { VERDICTS } from './verdict.js';
 export const ROLES = ['conductor', 'driver', 'counter', 'manager'];
 export const AVAILABILITIES = ['available', 'unavailable', 'break'];
 export const BOOKING_STATUSES = ['booked', 'checked_out', 'returned', 'cancelled'];
-export const MAX_SYNC_BATCH = 500;
 
 const { shape, id, optionalId, text, optionalText } = field;
 const oneOf = (values) => field.choice(values).required('required');

@@ -1,6 +1,7 @@
 import { shape } from '#rules/fields';
 import { Refusal } from '#rules/refusal';
-import { MAX_SYNC_BATCH, operation as operationSchema } from '#rules/schemas';
+import { operation as operationSchema } from '#rules/schemas';
+import { MAX_SYNC_BATCH } from '#rules/sync';
 import { requireRole } from '../http/api.js';
 import { checked, malformed } from '../http/input.js';
 import { raiseAlert } from '../oversight/alerts.js';

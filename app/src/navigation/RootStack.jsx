@@ -27,7 +27,7 @@ export function RootStack() {
   if (!user) return company ? <SignInScreen company={company} /> : <ConnectScreen />;
 
   const details = [
-    { name: 'Sync', screen: SyncScreen },
+    { name: 'Sync', screen: () => SyncScreen },
     ...workspacesOf(user).flatMap((workspace) => workspace.details),
   ];
   return (
@@ -38,7 +38,7 @@ export function RootStack() {
           <Stack.Screen
             key={name}
             name={name}
-            component={screen}
+            getComponent={screen}
             options={{ contentStyle: { paddingBottom: bottom } }}
           />
         ))}

@@ -14,7 +14,7 @@ export function WorkspaceTabs({ workspace: { role, tabs, offline } }) {
       screenOptions={{ header: screenHeader }}
     >
       {tabs.map(({ name, screen, params }) => (
-        <Tabs.Screen key={name} name={name} component={screen} initialParams={params} />
+        <Tabs.Screen key={name} name={name} getComponent={screen} initialParams={params} />
       ))}
     </Tabs.Navigator>
   );

@@ -23,47 +23,48 @@ import { FleetScreen } from '../screens/App/Manager/FleetScreen.jsx';
 /**
  * The workspaces, one for each role. A screen's title is `titles.<name>` in the locales.
  * `details` open over the tabs, by id. `offline` lists the reads that are fetched before any tab asks for them.
+ * `screen` is a function, so that a screen's code is run when it is first shown and not while the app opens.
  */
 const WORKSPACES = [
   {
     role: 'conductor',
     icon: 'ticket',
     tabs: [
-      { name: 'Service', icon: 'bus', screen: ServiceScreen },
-      { name: 'Sell', icon: 'ticket', screen: SellScreen },
-      { name: 'Check', icon: 'scan', screen: CheckScreen },
-      { name: 'Cash', icon: 'cash', screen: CashScreen },
-      { name: 'Sales', icon: 'sales', screen: SalesScreen },
+      { name: 'Service', icon: 'bus', screen: () => ServiceScreen },
+      { name: 'Sell', icon: 'ticket', screen: () => SellScreen },
+      { name: 'Check', icon: 'scan', screen: () => CheckScreen },
+      { name: 'Cash', icon: 'cash', screen: () => CashScreen },
+      { name: 'Sales', icon: 'sales', screen: () => SalesScreen },
     ],
-    details: [{ name: 'SoldTicket', screen: SoldTicketScreen }],
+    details: [{ name: 'SoldTicket', screen: () => SoldTicketScreen }],
     offline: [['fares']],
   },
   {
     role: 'driver',
     icon: 'driver',
     tabs: [
-      { name: 'Today', icon: 'clock', screen: TodayScreen },
-      { name: 'Missions', icon: 'mission', screen: MissionsScreen },
-      { name: 'Vehicle', icon: 'vehicle', screen: VehicleScreen },
-      { name: 'MyFile', icon: 'driver', screen: MyFileScreen },
-      { name: 'Schedule', icon: 'schedule', screen: ScheduleScreen },
+      { name: 'Today', icon: 'clock', screen: () => TodayScreen },
+      { name: 'Missions', icon: 'mission', screen: () => MissionsScreen },
+      { name: 'Vehicle', icon: 'vehicle', screen: () => VehicleScreen },
+      { name: 'MyFile', icon: 'driver', screen: () => MyFileScreen },
+      { name: 'Schedule', icon: 'schedule', screen: () => ScheduleScreen },
     ],
-    details: [{ name: 'Mission', screen: MissionScreen }],
+    details: [{ name: 'Mission', screen: () => MissionScreen }],
     offline: [['shift'], ['missions'], ['ownVehicle'], ['ownFile']],
   },
   {
     role: 'counter',
     icon: 'counter',
     tabs: [
-      { name: 'Bookings', icon: 'booking', screen: BookingsScreen },
-      { name: 'Departures', icon: 'departure', screen: HandOversScreen, params: { status: 'booked' } },
-      { name: 'Returns', icon: 'returns', screen: HandOversScreen, params: { status: 'checked_out' } },
-      { name: 'Customers', icon: 'customer', screen: CustomersScreen },
-      { name: 'Register', icon: 'register', screen: RegisterScreen },
+      { name: 'Bookings', icon: 'booking', screen: () => BookingsScreen },
+      { name: 'Departures', icon: 'departure', screen: () => HandOversScreen, params: { status: 'booked' } },
+      { name: 'Returns', icon: 'returns', screen: () => HandOversScreen, params: { status: 'checked_out' } },
+      { name: 'Customers', icon: 'customer', screen: () => CustomersScreen },
+      { name: 'Register', icon: 'register', screen: () => RegisterScreen },
     ],
     details: [
-      { name: 'Booking', screen: BookingScreen },
-      { name: 'Customer', screen: CustomerScreen },
+      { name: 'Booking', screen: () => BookingScreen },
+      { name: 'Customer', screen: () => CustomerScreen },
     ],
     offline: [['bookings', { status: 'booked' }], ['bookings', { status: 'checked_out' }], ['vehicles']],
   },
@@ -71,9 +72,9 @@ const WORKSPACES = [
     role: 'manager',
     icon: 'manager',
     tabs: [
-      { name: 'Vehicles', icon: 'vehicle', screen: FleetScreen },
-      { name: 'Alerts', icon: 'alert', screen: AlertsScreen },
-      { name: 'Approvals', icon: 'approval', screen: ApprovalsScreen },
+      { name: 'Vehicles', icon: 'vehicle', screen: () => FleetScreen },
+      { name: 'Alerts', icon: 'alert', screen: () => AlertsScreen },
+      { name: 'Approvals', icon: 'approval', screen: () => ApprovalsScreen },
     ],
     details: [],
     offline: [],

@@ -1,4 +1,4 @@
-import { MAX_SYNC_BATCH } from '@fleet-ticketing/rules/schemas';
+import { MAX_SYNC_BATCH } from '@fleet-ticketing/rules/sync';
 import { Failure } from '../failure.js';
 import { createJournal } from './journal.js';
 

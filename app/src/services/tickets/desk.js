@@ -3,7 +3,7 @@ import { Failure } from '../failure.js';
 import { createAttempts } from '../sync/attempts.js';
 import { cachedTicket } from './cachedTicket.js';
 
-// Storing the list of sales takes a slow phone longer than painting the QR, which goes first.
+// Storing a new ticket takes a slow phone longer than painting the QR, which goes first.
 const AFTER_PAINT_MS = 250;
 // The list is stored as one value after each sale. Past this it is fetched anew, which cuts it back to a page.
 const MAX_LISTED = 300;
@@ -13,8 +13,9 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
   const remember = (ticket) =>
     cache.put([cachedTicket(ticket.id, digestCode(readCode(ticket.qrPayload)), ticket)]);
 
-  /** Lists the ticket without asking the server, so that it can be shown again even if the network goes now. */
-  function list(ticket) {
+  /** Caches and lists a new ticket, so that it can be checked and shown again even if the network goes now. */
+  function keep(ticket) {
+    remember(ticket);
     reads.warm('session');
     const params = { id: ticket.sessionId };
     const listed = reads.peek('sales', params);
@@ -24,7 +25,7 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
     if (items.length > MAX_LISTED) reads.warm('sales', params);
   }
 
-  let listing;
+  let keeping;
   const sale = createAttempts({
     name: 'sale',
     shelf,
@@ -32,15 +33,12 @@ export function createDesk({ api, shelf, reads, cache, queue, newId, settleAgain
     settleAgainMs,
     send: (request, key) => api.sell(request, key),
     settle: (key) => api.settleSale(key),
-    onDone(ticket) {
-      remember(ticket);
-      listing = setTimeout(list, AFTER_PAINT_MS, ticket);
-    },
+    onDone: (ticket) => (keeping = setTimeout(keep, AFTER_PAINT_MS, ticket)),
   });
 
   return {
     sale,
-    close: () => clearTimeout(listing),
+    close: () => clearTimeout(keeping),
 
     /** Sells, or throws the refusal. What was refused for being out of date is brought up to date. */
     async sell(request) {
