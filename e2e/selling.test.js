@@ -57,19 +57,36 @@ describe('selling, in the browser', () => {
     await phone.see('€6.00 · Card');
   });
 
-  test('the second tap of a double tap does not confirm a price that the first found changed', async (t) => {
-    const { phone, load, sold } = await depot.conducting(t, 'Sell');
-    await phone.choose(/^Adult/);
-    await load('fares', 'name,price\nAdult,3.00');
-    await phone.button(/^Confirm/).evaluate((button) => {
-      const tapAgain = () => button.textContent.includes('3.00') && button.click();
-      new MutationObserver(tapAgain).observe(button, { subtree: true, characterData: true, childList: true });
+  const changes = {
+    price: ['The price has changed', ({ load }) => load('fares', 'name,price\nAdult,3.00')],
+    method: [
+      'The company does not accept this payment method',
+      ({ productNumber }) =>
+        depot.world.command('company', 'set', '--payment-methods', 'card', '--company', productNumber),
+    ],
+  };
+  for (const [term, [notice, change]] of Object.entries(changes)) {
+    test(`the second tap of a double tap does not confirm a ${term} that the first found changed`, async (t) => {
+      const { phone, company, sold } = await depot.conducting(t, 'Sell');
+      await phone.choose(/^Adult/);
+      await change(company);
+      await phone.button(/^Confirm/).evaluate((button) => {
+        const terms = () =>
+          [...document.querySelectorAll('[aria-checked=true]')].map((one) => one.textContent).join();
+        const first = terms();
+        const observer = new MutationObserver(() => {
+          if (terms() === first) return;
+          observer.disconnect();
+          button.click();
+        });
+        observer.observe(document.body, { subtree: true, characterData: true, childList: true });
+      });
+      await phone.tap('Confirm €2.50');
+      await phone.page.waitForTimeout(1000);
+      assert.deepEqual(await sold(), []);
+      await phone.see(notice);
     });
-    await phone.tap('Confirm €2.50');
-    await phone.page.waitForTimeout(1000);
-    assert.deepEqual(await sold(), []);
-    await phone.see('The price has changed');
-  });
+  }
 
   test('a kill in the instant that the ticket appears does not hide the sale', async (t) => {
     const { phone } = await depot.conducting(t, 'Sell');

@@ -30,8 +30,10 @@ export function useSale({ draft, change, fares, session, assignment }) {
   const tenders = fare && method === CASH ? likelyTenders(total) : [];
   const tendered = tenders.includes(draft.tendered) ? draft.tendered : null;
   const priceChanged = Boolean(fare) && fare.price !== draft.picked.price;
-  // A refusal can bring the new price between the two taps of a double tap, and the second must not confirm it unseen.
-  const priceSeen = useAfter(SECOND_TAP_MS, priceChanged && fare);
+  // A refusal can change the price or method between the taps of a double tap. The second must not confirm that unseen.
+  const methodRefused = draft.failure?.code === 'method_not_enabled';
+  const newTerms = (methodRefused && paymentMethods) || (priceChanged && fare);
+  const termsSeen = useAfter(SECOND_TAP_MS, newTerms);
 
   async function confirm() {
     const request = { sessionId: session.id, assignmentId: assignment?.id, paymentMethod: method };
@@ -57,7 +59,7 @@ export function useSale({ draft, change, fares, session, assignment }) {
     failure: draft.failure,
     maxQuantity: fare ? Math.min(MAX_QUANTITY, Math.floor(MAX_AMOUNT / price)) : MAX_QUANTITY,
     oldPrice: priceChanged ? draft.picked.price : null,
-    resting: priceChanged && !priceSeen,
+    resting: Boolean(newTerms) && !termsSeen,
     pick: useCallback((picked) => change({ picked }), [change]),
     setQuantity: (quantity) => change({ quantity }),
     tender: (amount) => change({ tendered: amount === tendered ? null : amount }),
