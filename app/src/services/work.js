@@ -3,6 +3,7 @@ import { createReads } from './storage/reads.js';
 import { createAttempts } from './sync/attempts.js';
 import { bearingOn } from './sync/overlays.js';
 import { createQueue } from './sync/queue.js';
+import { countRows } from './sync/rows.js';
 import { createTicketCache } from './tickets/cache.js';
 import { createChecker } from './tickets/checker.js';
 import { createDesk } from './tickets/desk.js';
@@ -19,7 +20,7 @@ export const scopeOf = (user) => `${user.companyId}:${user.id}`;
 /**
  * Everything that belongs to one sign-in, loaded from storage. Nothing in it outlives `close`, so no late reply
  * or batch reaches the next user of a shared phone.
- * @param {object} parts `{user, api, shelves, clock, connection, location, newId}`, and `timing` to override waits
+ * @param {object} parts `{user, api, shelves, clock, connection, location, newId, painted}`, and `timing` to override waits
  */
 export async function openWork({ user, shelves, timing, ...given }) {
   const common = { ...given, ...timing };
@@ -61,6 +62,7 @@ export async function openWork({ user, shelves, timing, ...given }) {
     [preferences, reads, cache, queue, ...Object.values(attempts)].map((part) => part.load()),
   );
   tracker.start();
+  const badge = countRows(queue);
 
   /** Takes up whatever waits: at the start, when the network returns, and when the app comes back to the front. */
   function catchUp() {
@@ -82,5 +84,19 @@ export async function openWork({ user, shelves, timing, ...given }) {
     await stopped;
   }
 
-  return { api, preferences, reads, cache, queue, feed, checker, desk, tracker, attempts, catchUp, close };
+  return {
+    api,
+    preferences,
+    reads,
+    cache,
+    queue,
+    badge,
+    feed,
+    checker,
+    desk,
+    tracker,
+    attempts,
+    catchUp,
+    close,
+  };
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { newId } from '../services/device/ids.js';
 import * as location from '../services/device/location';
 import { watchLink } from '../services/device/network.js';
+import { painted } from '../services/device/paint.js';
 import { serverAddress } from '../services/device/serverAddress';
 import { clearToken, readToken, saveToken } from '../services/device/token';
 import { Failure } from '../services/failure.js';
@@ -30,7 +31,7 @@ async function enter(user, token, reopened) {
     token,
     onSignedOut: () => getState().work?.api === api && leave({ expired: user.email }),
   });
-  const work = await openWork({ user, api, shelves, clock, connection, location, newId });
+  const work = await openWork({ user, api, shelves, clock, connection, location, newId, painted });
   const locked = reopened && Boolean(work.preferences.store.getState().biometric);
   setState({ user, work, reopened, locked, expired: null });
   work.catchUp();

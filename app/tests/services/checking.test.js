@@ -140,6 +140,22 @@ describe("the app's check", () => {
     assert.equal((await ana.check(refused)).result, 'valid');
   });
 
+  test('a kill between the answer and its frame admits nobody, and one after the frame does', async (t) => {
+    const { phone, sell, results } = await onBoard(t);
+    const [code] = await sell(1);
+    const { painted } = phone;
+    await new Promise((resolve) => {
+      phone.painted = () => FATES.hangs(resolve());
+      phone.scan(code);
+    });
+    assert.equal(phone.checker.store.getState().latest.result, 'valid');
+    phone.painted = painted;
+    await phone.restart();
+    assert.deepEqual(await results(code), ['valid']);
+    await phone.restart();
+    assert.deepEqual(await results(code), ['used']);
+  });
+
   test('a double admission is rejected with its reason, and the ticket stays spent across a restart', async (t) => {
     const { ana, phone, sell, results, pull } = await onBoard(t);
     const [code] = await sell(1);

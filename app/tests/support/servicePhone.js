@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import axios from 'axios';
 import { createClient } from '../../src/services/api/client.js';
 import { createClock } from '../../src/services/api/clock.js';
@@ -26,12 +27,13 @@ export const FATES = {
 
 /**
  * The app's real services for one person, on the real server, with no screen.
- * Set `fate` to a function from a request's path to one of FATES, and `skewMs` to put the phone's clock wrong.
+ * Set `fate` to a function from a request's path to one of FATES, `skewMs` to put the phone's clock wrong, and
+ * `painted` to hold up a frame.
  */
 export async function servicePhone(world, person, { timing, values, adjust } = {}) {
   const { user } = await person.get('/me');
   const http = axios.getAdapter('http');
-  const phone = { fate: () => null, skewMs: 0, requests: [], locating: false, person };
+  const phone = { fate: () => null, painted: setImmediate, skewMs: 0, requests: [], locating: false, person };
 
   async function start(kept) {
     const storage = memoryStorage(kept);
@@ -63,6 +65,7 @@ export async function servicePhone(world, person, { timing, values, adjust } = {
       connection,
       location,
       newId: randomUUID,
+      painted: () => phone.painted(),
       timing,
     });
     adjust?.(work);

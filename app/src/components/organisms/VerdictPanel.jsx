@@ -13,8 +13,6 @@ import { Words } from '../atoms/Words.jsx';
 
 // After this the panel pales, so that an old Valid is not taken for the next passenger's.
 const FRESH_MS = 6000;
-// The flash follows the verdict, so that it does not hold up its first frame.
-const FLASH_AFTER_MS = 60;
 
 function linesOf(name, { ticket, at }, format, t) {
   if (name === 'unknown' || name === 'unverified') return [t(`check.${name}`)];
@@ -60,20 +58,21 @@ export function VerdictFrame({ children }) {
   );
 }
 
-/** The latest scan's verdict, by colour, icon and word. Each new one flashes and bears its number and time. */
-export function VerdictPanel({ scan, routeName, format }) {
+/**
+ * The latest scan's verdict, by colour, icon and word, with its number and time.
+ * It flashes when it becomes the scan last `shown`, so that the flash does not hold up its first frame.
+ */
+export function VerdictPanel({ scan, shown, routeName, format }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const [paled, setPaled] = useState(scan);
   const flash = useRef(null);
   useEffect(() => {
-    if (!scan?.result) return undefined;
-    const timers = [
-      setTimeout(flash.current.play, FLASH_AFTER_MS),
-      setTimeout(() => setPaled(scan), FRESH_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, [scan]);
+    if (!shown?.result) return undefined;
+    flash.current.play();
+    const timer = setTimeout(setPaled, FRESH_MS, shown);
+    return () => clearTimeout(timer);
+  }, [shown]);
 
   const { tone, icon, word, lines } = contentOf(scan, format, t);
   const fresh = Boolean(scan?.result) && scan !== paled;

@@ -6,7 +6,6 @@ import { signal } from '../../services/device/signals.js';
 import { createScanGate, newestTyped } from '../../services/tickets/scanGate.js';
 import { verdictName } from '../../styles/statusTones.js';
 import { useOnScreen } from '../useOnScreen.js';
-import { useSoon } from '../useSoon.js';
 import { useWork } from '../useWork.js';
 
 function announce(scan, t) {
@@ -29,11 +28,10 @@ export function useScanner(assignment) {
   useEffect(() => {
     if (!onScreen) return undefined;
     const letSleep = stayAwake('check');
-    const unwatch = checker.store.subscribe(({ latest }) => {
-      if (!latest.result && !latest.failure) return;
-      // Starting the sound would hold up the verdict's frame, so it follows that.
-      requestAnimationFrame(() => setTimeout(announce, 0, latest, t));
-    });
+    // The timer lets the verdict be recorded first, and whatever becomes of its sound.
+    const unwatch = checker.store.subscribe(
+      ({ shown }, before) => shown !== before.shown && setTimeout(announce, 0, shown, t),
+    );
     return () => {
       letSleep();
       unwatch();
@@ -60,8 +58,3 @@ export function useCacheState(serviceId) {
   const { count, feeds } = useStore(useWork().cache.store);
   return { count, at: feeds[serviceId]?.at ?? null };
 }
-
-const tallyOf = ({ recent, count, admitted }) => ({ recent, count, admitted });
-
-/** The last few scans, and the counts. */
-export const useRecentScans = () => useSoon(useWork().checker.store, tallyOf);

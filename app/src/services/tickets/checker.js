@@ -19,8 +19,10 @@ function within(ms, promise, onLate) {
 /**
  * Turns scans into verdicts, one at a time: the server's if it is quick, and otherwise the cache's.
  *
- * State: `latest` and `recent` scans, each `{serial, at, number}` with `{result, ticket, unverified, offline}` once
- * it is decided, or `failure` if it could not be stored; `count` of scans, and `admitted` passengers.
+ * State: the `latest` scan, `{serial, at, number}` with `{result, ticket, unverified, offline}` once it is decided, or
+ * `failure` if it could not be stored. The rest follows when that has been painted: the scan last `shown`, the `recent`
+ * ones, and the number of `admitted` passengers.
+ * @param {object} parts `painted` resolves when what was last changed is on screen
  */
 export function createChecker({
   api,
@@ -29,9 +31,10 @@ export function createChecker({
   clock,
   connection,
   newId,
+  painted,
   uncachedWaitMs = UNCACHED_WAIT_MS,
 }) {
-  const store = createStore(() => ({ latest: null, recent: [], count: 0, admitted: 0 }));
+  const store = createStore(() => ({ latest: null, shown: null, recent: [], admitted: 0 }));
   let turn = Promise.resolve();
   let waiting = 0;
   let closed = false;
@@ -45,15 +48,18 @@ export function createChecker({
     return done;
   }
 
-  function show({ serial, at, number }, verdict) {
-    const latest = { serial, at, number, ...verdict };
-    store.setState(({ recent, admitted }) => ({
-      latest,
-      count: serial,
-      recent: verdict?.result
-        ? [latest, ...recent.filter((old) => old.serial !== serial)].slice(0, RECENT)
+  const draw = ({ serial, at, number }, verdict) =>
+    store.setState({ latest: { serial, at, number, ...verdict } });
+
+  async function show(scan, verdict) {
+    draw(scan, verdict);
+    await painted();
+    store.setState(({ latest, recent, admitted }) => ({
+      shown: latest,
+      recent: verdict.result
+        ? [latest, ...recent.filter((old) => old.serial !== scan.serial)].slice(0, RECENT)
         : recent,
-      admitted: admitted + (verdict?.result === 'valid' ? verdict.ticket.quantity : 0),
+      admitted: admitted + (verdict.result === 'valid' ? verdict.ticket.quantity : 0),
     }));
   }
 
@@ -65,16 +71,10 @@ export function createChecker({
     const cached = scan.code && cache.get(scan.number);
     if (!cached && admission) return { result: 'used', ticket: firstUseIn(admission), offline: true };
     if (!cached) return { result: 'unknown', unverified: Boolean(scan.code) };
-    if (cached.digest !== scan.digest) return { result: 'unknown' };
+    if (cached.digest !== digestCode(scan.code)) return { result: 'unknown' };
     const spent = admission && cached.status === 'valid';
     const ticket = spent ? { ...cached, ...firstUseIn(admission), status: 'used' } : cached;
     return { result: judge(ticket, scan.at), ticket, offline: true };
-  }
-
-  function shouldAsk(scan, admission, here) {
-    const { linked, online, slow } = connection.store.getState();
-    if (!scan.code || admission?.state === 'pending') return false;
-    return here.unverified ? linked : online && !slow;
   }
 
   /** The scan as the queue holds it. */
@@ -100,13 +100,14 @@ export function createChecker({
       result === 'valid'
         ? { ...answer, usedAt: answer.at, usedRouteName: scan.assignment?.routeName }
         : answer;
-    const ticket = ticketId && cachedTicket(ticketId, scan.digest, facts);
+    const ticket = ticketId && cachedTicket(ticketId, null, facts);
+    // The server has this verdict already, so the passenger need not wait for the phone to record it too.
+    await show(scan, { result, ticket });
     const record = recordOf(scan, result, { asked: true, answered: true });
     const saved = await queue.amend(scan.id, { ...record, state: 'confirmed', settledAt: clock.now() });
     // Storage still says that nothing was shown. A sync now keeps a restart from giving the ticket back.
     if (!saved) await queue.amend(scan.id, { state: 'pending' });
-    show(scan, { result, ticket });
-    if (ticket) cache.put([ticket]);
+    if (ticket) cache.put([{ ...ticket, digest: digestCode(scan.code) }]);
     queue.release(scan.id);
   }
 
@@ -126,20 +127,15 @@ export function createChecker({
     );
   }
 
-  async function decide(scan) {
-    const admission = earlierScans(scan).filter(isAdmission).at(-1);
-    const here = judgeHere(scan, admission);
-    const queued = { id: scan.id, at: scan.at, kind: CHECK };
-    if (!shouldAsk(scan, admission, here)) {
-      await queue.add({ ...queued, ...recordOf(scan, here.result) });
-      return show(scan, here);
-    }
+  const enqueue = ({ id, at }, record, options) => queue.add({ id, at, kind: CHECK, ...record }, options);
 
+  async function decideByAsking(scan, admission) {
     // Until a verdict is on screen the record says "unknown", so that a scan cut short by a kill admits nobody.
     const begun = Date.now();
-    await queue.add({ ...queued, ...recordOf(scan, 'unknown', { asked: true }) }, { hold: true });
+    await enqueue(scan, recordOf(scan, 'unknown', { asked: true }), { hold: true });
     const asking = ask(scan);
-    const showWait = setTimeout(show, UNNOTICED_MS, scan);
+    const here = judgeHere(scan, admission);
+    const showWait = setTimeout(draw, UNNOTICED_MS, scan);
     const patience = (here.unverified ? uncachedWaitMs : connection.quickMs) - (Date.now() - begun);
     const answer = await within(patience, asking, connection.markSlow);
     clearTimeout(showWait);
@@ -148,8 +144,19 @@ export function createChecker({
     if (answer) return showAnswer(scan, answer);
     if (here.unverified) awaitLateAnswer(scan, asking);
     else await queue.amend(scan.id, recordOf(scan, here.result, { asked: true }));
-    show(scan, here);
+    await show(scan, here);
     if (!here.unverified) queue.release(scan.id);
+  }
+
+  async function decide(scan) {
+    const admission = earlierScans(scan).filter(isAdmission).at(-1);
+    const { linked, online, slow } = connection.store.getState();
+    const askable = scan.code && admission?.state !== 'pending';
+    if (askable && online && !slow) return decideByAsking(scan, admission);
+    const here = judgeHere(scan, admission);
+    if (askable && linked && here.unverified) return decideByAsking(scan, admission);
+    await enqueue(scan, recordOf(scan, here.result));
+    return show(scan, here);
   }
 
   return {
@@ -162,14 +169,13 @@ export function createChecker({
         stopLingering();
         const code = readCode(text);
         const scannedPayload = code ? writeCode(code) : recordedScan(text);
-        const serial = store.getState().count + 1;
+        const serial = (store.getState().latest?.serial ?? 0) + 1;
         const scan = {
           id: newId(),
           serial,
           at: clock.now(),
           code,
           number: code?.number,
-          digest: code && digestCode(code),
           scannedPayload,
           assignment,
         };

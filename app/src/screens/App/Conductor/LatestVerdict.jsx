@@ -3,5 +3,6 @@ import { useScans } from '../../../hooks/conductor/useScanner.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 
 export function LatestVerdict({ routeName }) {
-  return <VerdictPanel scan={useScans((state) => state.latest)} routeName={routeName} format={useFormat()} />;
+  const { latest, shown } = useScans();
+  return <VerdictPanel scan={latest} shown={shown} routeName={routeName} format={useFormat()} />;
 }

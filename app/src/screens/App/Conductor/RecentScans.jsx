@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { DetailSection } from '../../../components/molecules/DetailSection.jsx';
 import { ScanRow } from '../../../components/organisms/ScanRow.jsx';
-import { useRecentScans } from '../../../hooks/conductor/useScanner.js';
+import { useScans } from '../../../hooks/conductor/useScanner.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 
 export function RecentScans() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { recent, count, admitted } = useRecentScans();
+  const recent = useScans((state) => state.recent);
+  const count = useScans((state) => state.shown?.serial);
+  const admitted = useScans((state) => state.admitted);
   if (recent.length === 0) return null;
   return (
     <DetailSection
