@@ -13,11 +13,11 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
@@ -50,6 +50,7 @@ import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 
+// The verdicts' icons share one round outline, so a browser swaps them without working out the page's layers again.
 export const ICONS = {
   add: faPlus,
   alert: faTriangleExclamation,
@@ -97,7 +98,7 @@ export const ICONS = {
   torch: faLightbulb,
   unknown: faBan,
   unverified: faCircleQuestion,
-  used: faClockRotateLeft,
+  used: faCircleExclamation,
   valid: faCircleCheck,
   vehicle: faCarSide,
   workspaces: faTableCellsLarge,
