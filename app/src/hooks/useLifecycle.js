@@ -9,7 +9,11 @@ const RELOCK_AFTER_MS = 60_000;
 /** Loads the stored sign-in, and keeps it current as the app and the network come and go. */
 export function useLifecycle() {
   useEffect(() => {
-    restore().then(refreshAccount);
+    restore().then(() => {
+      refreshAccount();
+      // Tracking starts only in front, and the app may have got there before there was a screen to hear of it.
+      useSignInStore.getState().work?.tracker.reconcile();
+    });
     let leftAt = null;
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'background') {
