@@ -1,25 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import './src/core/i18n.js';
 import { HouseLook } from './src/components/atoms/HouseLook.jsx';
+import { i18n } from './src/core/i18n.js';
 import { AppFrame } from './src/navigation/AppFrame.jsx';
 import { RootStack } from './src/navigation/RootStack.jsx';
+import { GestureRoot } from './src/services/device/swipes';
+import { layout } from './src/styles/layout.js';
 
 export default function App() {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={layout.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <HouseLook>
-          <StatusBar style="light" />
-          <AppFrame>
-            <RootStack />
-          </AppFrame>
-        </HouseLook>
+        <I18nextProvider i18n={i18n}>
+          <HouseLook>
+            <StatusBar style="light" />
+            <AppFrame>
+              <RootStack />
+            </AppFrame>
+          </HouseLook>
+        </I18nextProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

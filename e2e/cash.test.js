@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { HOUR } from '../testing/company.js';
 import { suiteDepot } from '../testing/depot.js';
+import { eventually } from '../testing/processes.js';
 
 describe('the cash session, in the browser', () => {
   const depot = suiteDepot();
@@ -28,6 +29,15 @@ describe('the cash session, in the browser', () => {
     await phone.see('Session closed');
     return made;
   }
+
+  const SWIPES = /gestureHandler-/;
+  const swipesFetched = ({ page }) =>
+    eventually(async () =>
+      assert.match(
+        await page.evaluate(() => JSON.stringify(performance.getEntriesByType('resource'))),
+        SWIPES,
+      ),
+    );
 
   async function swipe({ page }, from, distance) {
     const { x, y } = await from.boundingBox();
@@ -68,6 +78,7 @@ describe('the cash session, in the browser', () => {
 
   test('acceptance 11: a queued movement that the server refuses shows rejected with its reason, and the balance reverts', async (t) => {
     const { phone, ana } = await depot.conducting(t, 'Cash');
+    await swipesFetched(phone);
     await phone.setOffline(true);
     await addMovement(phone, 'In', '123,4');
     await phone.reads('balance', /€173\.40/);
@@ -87,7 +98,8 @@ describe('the cash session, in the browser', () => {
 
   test('Retry now, as a button and as a swipe, sends without waiting for the backoff', async (t) => {
     const { phone, ana } = await depot.conducting(t, 'Cash');
-    await phone.context.route('**/sync', (route) => route.abort());
+    await swipesFetched(phone);
+    await phone.context.route(/\/(sync|_expo)/, (route) => route.abort());
     await addMovement(phone, 'In', '5');
     await phone.openSyncCentre();
     await phone.tap('Retry now');
@@ -96,6 +108,18 @@ describe('the cash session, in the browser', () => {
     await swipe(phone, phone.text('Cash movement'), 150);
     await phone.see('Confirmed (1)');
     assert.equal(await ana.balance(), '55.00');
+  });
+
+  test("the Sync centre's buttons work where its swipes could not be fetched", async (t) => {
+    const [company, phone] = [await depot.world.addCompany(), await depot.phone(t)];
+    await company.ana.openSession();
+    for (const address of [SWIPES, '**/sync']) await phone.context.route(address, (route) => route.abort());
+    await phone.enter(company, 'ana');
+    await phone.tab('Cash');
+    await addMovement(phone, 'In', '5');
+    await phone.openSyncCentre();
+    await phone.tap('Retry now');
+    await phone.see(/^No answer after [23] tries/);
   });
 
   test('an unclear amount is refused beside its field, and typed text is not dropped unasked', async (t) => {

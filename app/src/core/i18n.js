@@ -1,6 +1,5 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { resources } from './resources.js';
 
 const locales = getLocales();
@@ -8,7 +7,7 @@ const locales = getLocales();
 /** How numbers and dates are written: the phone's own way, whatever language the app speaks. */
 export const localeTag = locales[0]?.languageTag ?? 'en';
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 i18n.init({
   resources,

@@ -13,6 +13,8 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   /** The text of a row that wraps. What stands beside it moves beneath before its words would break. */
   wordy: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * PixelRatio.getFontScale() },
+  /** Fills its parent. A browser lays out a change inside it without going through all that is around it. */
+  apart: Platform.OS === 'web' ? { position: 'absolute', inset: 0, contain: 'strict' } : { flex: 1 },
   /** Out of sight and reach. A browser keeps it laid out, and so shows it sooner. */
   hidden: Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' },
 });

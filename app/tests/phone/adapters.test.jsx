@@ -1,16 +1,22 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { I18nextProvider } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 import { HouseLook } from '../../src/components/atoms/HouseLook.jsx';
 import { CodeEntry } from '../../src/components/organisms/CodeEntry.jsx';
 import { MapPanel } from '../../src/components/organisms/MapPanel.jsx';
-import '../../src/core/i18n.js';
+import { i18n } from '../../src/core/i18n.js';
 import { DateInput } from '../../src/services/device/DateInput';
 
 jest.useFakeTimers();
 
-const show = (element) => render(<HouseLook>{element}</HouseLook>);
+const show = (element) =>
+  render(
+    <I18nextProvider i18n={i18n}>
+      <HouseLook>{element}</HouseLook>
+    </I18nextProvider>,
+  );
 
 function showMap(hasKey) {
   Constants.expoConfig.extra.maps = { [Platform.OS]: hasKey };

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../core/theme.js';
+import { Swipeable } from '../../services/device/swipes';
 import { Icon } from '../atoms/Icon.jsx';
 
 /** A row whose buttons are swipes too. `toLeft` and `toRight` are `{icon, tone, onPress}`. */

@@ -4,20 +4,19 @@ import { prepareDecoder } from '../../services/device/decoder';
 import { newId } from '../../services/device/ids.js';
 import { preparePrinter } from '../../services/device/printer';
 import { prepareSignals } from '../../services/device/signals.js';
-import { useOnline, useWork } from '../useWork.js';
+import { usePrepared } from '../usePrepared.js';
+import { useWork } from '../useWork.js';
 import { useDuty } from './useDuty.js';
 
-// Late enough not to compete with the first screen.
-const PREPARE_AFTER_MS = 1000;
 const ROSTER_EVERY_MS = 5 * 60_000;
 
 /** Runs the code that every sale and scan needs, so that the first passenger does not wait for it to load. */
 const prepareCodes = () => digestCode({ number: 0, secret: newId() });
+const PREPARATIONS = [prepareCodes, prepareDecoder, prepareSignals, preparePrinter];
 
 /** Keeps the phone ready to check tickets and show sales with no network, whichever screen is open. */
 export function useTicketFeed() {
   const { feed, reads } = useWork();
-  const online = useOnline();
   const { active, session } = useDuty({ always: true, everyMs: ROSTER_EVERY_MS });
   const [serviceId, sessionId] = [active?.serviceId, session?.id];
 
@@ -30,12 +29,5 @@ export function useTicketFeed() {
     if (sessionId) for (const name of ['sales', 'movements']) reads.warm(name, { id: sessionId });
   }, [reads, sessionId]);
 
-  useEffect(() => {
-    if (!online) return undefined;
-    const timer = setTimeout(
-      () => [prepareCodes, prepareDecoder, prepareSignals, preparePrinter].forEach((go) => go()),
-      PREPARE_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [online]);
+  usePrepared(PREPARATIONS);
 }
