@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 
 // This file runs before anything is installed, so it uses only what Node has.
 
@@ -78,6 +79,13 @@ export const installServer = () =>
 
 export const installApp = () => install(APP, "Installing the app's packages (about a minute, once)…");
 
+/** The server sends a file's .br twin where there is one. That is smaller and sooner than compressing it on request. */
+function compressCode(folder) {
+  for (const name of readdirSync(folder, { recursive: true }).filter((one) => /\.(js|wasm)$/.test(one))) {
+    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(readFileSync(join(folder, name))));
+  }
+}
+
 /** Builds the browser app into dist/, which the server serves. */
 export function buildWebApp() {
   const digest = digestOf([...BUILD_INPUTS, ...BUILD_SETTINGS].map((path) => join(ROOT, path)));
@@ -87,5 +95,6 @@ export function buildWebApp() {
       'Building the browser app (about a minute)…',
       ...expo('export', '--platform', 'web', '--output-dir', '../dist'),
     );
+    compressCode(join(ROOT, 'dist'));
   });
 }

@@ -16,9 +16,11 @@ const POLICY = {
 /** Serves the browser build. Files with a hash in their name never change, so browsers may keep them. */
 export async function webApp(server, { root }) {
   await server.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: POLICY } });
-  await server.register(serveFiles, { root, cacheControl: false });
+  await server.register(serveFiles, { root, cacheControl: false, preCompressed: true });
   server.addHook('onSend', async (request, reply) => {
     const hashed = reply.statusCode < 400 && /[.-][\da-f]{32}\./.test(request.url);
     reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    // Otherwise a proxy could hand a compressed file to a browser that cannot read it.
+    reply.header('vary', 'accept-encoding');
   });
 }
