@@ -19,8 +19,11 @@ export function findChromium() {
   );
 }
 
-/** A browser that can reach this machine and nothing else. */
-export function launchChromium(moreArgs = []) {
-  const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic', '--mute-audio'];
-  return chromium.launch({ executablePath: findChromium(), args: [...args, ...moreArgs] });
-}
+/** With these a browser is silent, and can reach this machine and nothing else. */
+export const LOCAL_ONLY = [
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  '--disable-quic',
+  '--mute-audio',
+];
+
+export const launchChromium = () => chromium.launch({ executablePath: findChromium(), args: LOCAL_ONLY });
