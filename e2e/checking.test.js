@@ -73,6 +73,8 @@ describe('checking, through the camera', () => {
     await phone.verdict(2, 'Valid');
     await phone.typeCode((await ana.sell()).qrPayload);
     await phone.verdict(3, 'Unknown (unverified offline)');
+    await phone.openSyncCentre();
+    await phone.see(/^TK\d+ · Unknown \(unverified offline\)$/);
 
     await Promise.all(hanging.map((route) => route.abort().catch(() => {})));
     await phone.context.unrouteAll();

@@ -78,10 +78,10 @@ export function createChecker({
   }
 
   /** The scan as the queue holds it. */
-  function recordOf({ scannedPayload, assignment, number }, result, note) {
+  function recordOf({ scannedPayload, assignment, number }, { result, unverified }, note) {
     return {
       payload: { scannedPayload, result, assignmentId: assignment?.id },
-      note: { number, routeName: assignment?.routeName, ...note },
+      note: { number, routeName: assignment?.routeName, unverified, ...note },
     };
   }
 
@@ -103,7 +103,7 @@ export function createChecker({
     const ticket = ticketId && cachedTicket(ticketId, null, facts);
     // The server has this verdict already, so the passenger need not wait for the phone to record it too.
     await show(scan, { result, ticket });
-    const record = recordOf(scan, result, { asked: true, answered: true });
+    const record = recordOf(scan, { result }, { asked: true, answered: true });
     const saved = await queue.amend(scan.id, { ...record, state: 'confirmed', settledAt: clock.now() });
     // Storage still says that nothing was shown. A sync now keeps a restart from giving the ticket back.
     if (!saved) await queue.amend(scan.id, { state: 'pending' });
@@ -132,7 +132,9 @@ export function createChecker({
   async function decideByAsking(scan, admission) {
     // Until a verdict is on screen the record says "unknown", so that a scan cut short by a kill admits nobody.
     const begun = Date.now();
-    await enqueue(scan, recordOf(scan, 'unknown', { asked: true }), { hold: true });
+    await enqueue(scan, recordOf(scan, { result: 'unknown', unverified: true }, { asked: true }), {
+      hold: true,
+    });
     const asking = ask(scan);
     const here = judgeHere(scan, admission);
     const showWait = setTimeout(draw, UNNOTICED_MS, scan);
@@ -143,7 +145,7 @@ export function createChecker({
     if (closed) return undefined;
     if (answer) return showAnswer(scan, answer);
     if (here.unverified) awaitLateAnswer(scan, asking);
-    else await queue.amend(scan.id, recordOf(scan, here.result, { asked: true }));
+    else await queue.amend(scan.id, recordOf(scan, here, { asked: true }));
     await show(scan, here);
     if (!here.unverified) queue.release(scan.id);
   }
@@ -155,7 +157,7 @@ export function createChecker({
     if (askable && online && !slow) return decideByAsking(scan, admission);
     const here = judgeHere(scan, admission);
     if (askable && linked && here.unverified) return decideByAsking(scan, admission);
-    await enqueue(scan, recordOf(scan, here.result));
+    await enqueue(scan, recordOf(scan, here));
     return show(scan, here);
   }
 

@@ -1,3 +1,5 @@
+import { verdictName } from '../../../styles/statusTones.js';
+
 /** For each kind of operation, what it says as `[label, value]` rows. */
 const DETAILS = {
   'cash.movement': ({ type, amount, note }, { t, format }) => [
@@ -7,7 +9,7 @@ const DETAILS = {
   ],
   'ticket.check': ({ result }, { t, note }) => [
     [t('titles.SoldTicket'), note.number && `TK${note.number}`],
-    [t('sync.shown'), t(`status.${result}`)],
+    [t('sync.shown'), t(`status.${verdictName({ result, unverified: note.unverified })}`)],
   ],
   'shift.start': consent,
   'shift.consent': consent,
