@@ -1,6 +1,7 @@
 import { liveCheck } from '#rules/schemas';
 import { recordedScan } from '#rules/ticketCode';
 import { judge } from '#rules/verdict';
+import { together } from '../db/together.js';
 import { wireId, wireTime } from '../http/wire.js';
 import { changeTicket, lockTicket, showFacts } from '../tickets/tickets.js';
 import { insertCheck, scannedTicket, selectCheck, serviceOfScan, usedBy } from './checks.js';
@@ -19,11 +20,11 @@ function showCheck(check, ticket, now) {
 function checkTicket({ store, user, body, now }) {
   return store.write(async (tx) => {
     await tx.lock('user', user.id);
-    const [first, ticket, serviceId] = await Promise.all([
+    const [first, ticket, serviceId] = await together(
       selectCheck(tx, { userId: user.id, key: body.id }),
       scannedTicket(tx, user, body.scannedPayload),
       serviceOfScan(tx, user, body),
-    ]);
+    );
     if (first) return showCheck(first, first.ticketId && (await lockTicket(tx, user, first.ticketId)), now);
 
     const check = {

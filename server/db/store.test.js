@@ -29,7 +29,7 @@ onEachDatabase('a transaction', (dialect) => {
     'before a read': (tx) => takeTwice(tx).then(() => highest(tx, {})),
     'before a built query': (tx) => takeTwice(tx).then(() => tx.db.selectFrom('seats').selectAll().execute()),
     'before a refusal that is kept': (tx) =>
-      outcomeOf(tx, () => takeTwice(tx).then(() => Promise.reject(new Refusal('forbidden')))),
+      outcomeOf(tx.savepoint(() => takeTwice(tx).then(() => Promise.reject(new Refusal('forbidden'))))),
   };
   for (const [when, fault] of Object.entries(faults)) {
     test(`with a write that fails ${when} throws that failure, keeps nothing, and spoils no other`, async (t) => {

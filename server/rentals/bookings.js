@@ -71,7 +71,7 @@ export async function requireFree({ db }, vehicleId, { id = 0, pickupAt, returnA
 const readBooking = async (tx, { user }, id) =>
   showBooking(await ownBooking(tx, user, wireId('booking', id)));
 
-async function book(tx, { user, body }) {
+async function draftBooking(tx, { user, body }) {
   await tx.lock('company', user.companyId);
   const times = {
     pickupAt: timeIn(body.pickupAt, user.timeZone),
@@ -80,15 +80,18 @@ async function book(tx, { user, body }) {
   if (!(times.returnAt > times.pickupAt)) throw new Refusal('return_before_pickup');
   const vehicleId = body.vehicleId ? (await ownVehicle(tx, user, body.vehicleId)).id : null;
   if (vehicleId) await requireFree(tx, vehicleId, times);
+  const customerId = body.customerId ? (await ownCustomer(tx, user, body.customerId)).id : null;
+  return { ...times, companyId: user.companyId, customerId, vehicleId, status: 'booked' };
+}
+
+async function book(tx, booking, { user, body }) {
   const [name, phone, email] = [body.customerName, body.customerPhone, body.customerEmail].map(
     (t) => t?.trim() ?? '',
   );
-  const customer = body.customerId
-    ? await ownCustomer(tx, user, body.customerId)
-    : await addWalkIn(tx, user, { name, phone, email });
+  const customerId = booking.customerId ?? (await addWalkIn(tx, user, { name, phone, email })).id;
   const { id } = await tx.db
     .insertInto('bookings')
-    .values({ ...times, companyId: user.companyId, customerId: customer.id, vehicleId, status: 'booked' })
+    .values({ ...booking, customerId })
     .returning('id')
     .executeTakeFirst();
   return { id, record: await readBooking(tx, { user }, id) };
@@ -101,6 +104,7 @@ export const bookingAttemptRoutes = attemptRoutes({
   access: ['counter'],
   body: bookingSchema,
   essence: (body) => Object.keys(bookingSchema.fields).map((field) => body[field] || null),
+  draft: draftBooking,
   create: book,
   read: readBooking,
 });

@@ -39,22 +39,25 @@ async function contractOf({ db }, customer, id) {
   return found(contract).id;
 }
 
-async function takePayment(tx, { user, body, now }) {
+async function draftPayment(tx, { user, body, now }) {
   const customer = await ownCustomer(tx, user, body.customerId);
   const contractId = body.contractId ? await contractOf(tx, customer, body.contractId) : null;
   if (!user.paymentMethods.includes(body.method)) throw new Refusal('method_not_enabled');
-  const payment = {
+  return {
+    companyId: user.companyId,
+    userId: user.id,
     customerId: customer.id,
+    name: customer.name,
     contractId,
     method: body.method,
     amount: parseAmount(body.amount),
+    at: now,
   };
-  const row = await tx.db
-    .insertInto('payments')
-    .values({ ...payment, companyId: user.companyId, userId: user.id, at: now })
-    .returningAll()
-    .executeTakeFirst();
-  return { id: row.id, record: showPayment({ ...row, name: customer.name }) };
+}
+
+async function takePayment({ db }, { name, ...payment }) {
+  const row = await db.insertInto('payments').values(payment).returningAll().executeTakeFirst();
+  return { id: row.id, record: showPayment({ ...row, name }) };
 }
 
 export const paymentAttemptRoutes = attemptRoutes({
@@ -64,6 +67,7 @@ export const paymentAttemptRoutes = attemptRoutes({
   access: ['counter'],
   body: paymentSchema,
   essence: (body) => [body.customerId, body.contractId || null, body.method, parseAmount(body.amount)],
+  draft: draftPayment,
   create: takePayment,
   read: async (tx, call, id) =>
     showPayment(await payments(tx).where('payments.id', '=', id).executeTakeFirst()),

@@ -30,10 +30,10 @@ export function keepOutcome(tx, { userId, scope, key }, { fingerprint, recordId,
   return upsertOutcome(tx, { userId, scope, key, fingerprint, recordId, refusal: stored });
 }
 
-/** Runs work to `{result}`, or to `{refusal}` with nothing of it left. A fault is no outcome, and is thrown. */
-export async function outcomeOf(tx, work) {
+/** What came of some work: `{result}` or `{refusal}`. A fault is no outcome, and is thrown. */
+export async function outcomeOf(work) {
   try {
-    return { result: await tx.savepoint(work) };
+    return { result: await work };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: error };
     throw error;

@@ -11,7 +11,7 @@ import { keepOutcome, outcomeOf, recallOutcome } from './outcomes.js';
 /** Applies a new operation, and gives the refusal that rejects it, if any. */
 async function apply(tx, user, operation, now) {
   let alert;
-  const { result, refusal: thrown } = await outcomeOf(tx, () => {
+  const applying = tx.savepoint(() => {
     const { id, kind: name, createdAt } = checked(operationSchema, operation, 'operation');
     const kind = operationKinds.get(name);
     if (!kind) throw new Refusal('unknown_kind');
@@ -20,6 +20,7 @@ async function apply(tx, user, operation, now) {
     requireRole(user, [kind.role]);
     return kind.apply(tx, { user, id, payload, at: Math.min(Date.parse(createdAt), now) });
   });
+  const { result, refusal: thrown } = await outcomeOf(applying);
   const refusal = result instanceof Refusal ? result : thrown;
   if (refusal && alert) await raiseAlert(tx, user, alert[0], { ...alert[1], refusal }, now);
   return refusal;

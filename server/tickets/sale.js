@@ -8,7 +8,7 @@ import { addMovement, requireOpen } from '../cash/sessions.js';
 import { columns, prepared } from '../db/prepared.js';
 import { found, rowId } from '../http/wire.js';
 import { attemptRoutes } from '../sync/attempts.js';
-import { nextVersion, selectTicket, showTicket } from './tickets.js';
+import { countChange, latestVersion, selectTicket, showTicket } from './tickets.js';
 
 // The roster is not asked: a bus that runs late, or a change of roster, must not stop a sale.
 const selectSetting = prepared((db, $) =>
@@ -36,12 +36,13 @@ const insertTicket = prepared((db, $) =>
     .insertInto('tickets')
     .values({
       ...columns($, 'companyId', 'sessionId', 'serviceId', 'secret', 'fareProduct', 'quantity', 'unitPrice'),
-      ...columns($, 'paymentMethod', 'status', 'issuedAt', 'validUntil', 'version'),
+      ...columns($, 'paymentMethod', 'status', 'issuedAt', 'validUntil'),
+      version: latestVersion(db, $),
     })
-    .returning('id'),
+    .returning(['id', 'version']),
 );
 
-async function sell(tx, { user, body, now }) {
+async function draftTicket(tx, { user, body, now }) {
   const { fareProduct, quantity, paymentMethod } = body;
   const sessionId = rowId('session', body.sessionId);
   const assignmentId = body.assignmentId ? rowId('assignment', body.assignmentId) : null;
@@ -50,8 +51,9 @@ async function sell(tx, { user, body, now }) {
   const fare = setting.price === null ? undefined : setting;
   const { total, validUntil } = priceSale(body, fare, user.paymentMethods, now);
 
-  const ticket = {
+  return {
     id: null,
+    version: null,
     companyId: user.companyId,
     sessionId,
     serviceId: setting.serviceId,
@@ -60,25 +62,23 @@ async function sell(tx, { user, body, now }) {
     fareProduct,
     quantity,
     unitPrice: fare.price,
+    total,
     paymentMethod,
     status: 'valid',
     issuedAt: now,
     validUntil,
     usedAt: null,
-    version: await nextVersion(tx, setting.serviceId),
   };
-  ticket.id = (await insertTicket(tx, ticket)).id;
-  if (paymentMethod === CASH) {
-    await addMovement(tx, {
-      sessionId,
-      type: 'sale',
-      amount: total,
-      note: fareProduct,
-      at: now,
-      ticketId: ticket.id,
-    });
+}
+
+async function sell(tx, ticket) {
+  await countChange(tx, ticket);
+  Object.assign(ticket, await insertTicket(tx, ticket));
+  const { id, sessionId, total: amount, fareProduct: note, issuedAt: at } = ticket;
+  if (ticket.paymentMethod === CASH) {
+    await addMovement(tx, { sessionId, type: 'sale', amount, note, at, ticketId: id });
   }
-  return { id: ticket.id, record: showTicket(ticket, now) };
+  return { id, record: showTicket(ticket, at) };
 }
 
 export const saleRoutes = attemptRoutes({
@@ -95,6 +95,7 @@ export const saleRoutes = attemptRoutes({
     body.paymentMethod,
     body.assignmentId || null,
   ],
+  draft: draftTicket,
   create: sell,
   read: async (tx, { user, now }, id) =>
     showTicket(await selectTicket(tx, { id, companyId: user.companyId }), now),

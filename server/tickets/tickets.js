@@ -26,33 +26,35 @@ export async function lockTicket(tx, user, id) {
   return selectTicket(tx, { id, companyId: user.companyId });
 }
 
-const countChange = prepared((db, $) =>
+/**
+ * Takes the next place in a service's change feed. It is a counter row and not a sequence, so that on PostgreSQL
+ * versions become visible in order and a reader never steps over one that is yet to commit.
+ */
+export const countChange = prepared((db, $) =>
   db
     .updateTable('services')
     .set((eb) => ({ feedVersion: eb('feedVersion', '+', 1) }))
-    .where('id', '=', $.serviceId)
-    .returning('feedVersion'),
+    .where('id', '=', $.serviceId),
 );
 
-/**
- * The next place in a service's change feed. It is a counter row and not a sequence, so that on PostgreSQL
- * versions become visible in order and a reader never steps over one that is yet to commit.
- */
-export async function nextVersion(tx, serviceId) {
-  return (await countChange(tx, { serviceId })).feedVersion;
-}
+/** The place that `countChange` has just taken, for the statement that follows it in the same round trip. */
+export const latestVersion = (db, $) =>
+  db.selectFrom('services').select('feedVersion').where('id', '=', $.serviceId);
 
 const updateTicket = prepared((db, $) =>
   db
     .updateTable('tickets')
-    .set(columns($, 'status', 'version', 'usedAt', 'usedServiceId', 'voidedAt', 'voidReason'))
-    .where('id', '=', $.id),
+    .set(columns($, 'status', 'usedAt', 'usedServiceId', 'voidedAt', 'voidReason'))
+    .set('version', latestVersion(db, $))
+    .where('id', '=', $.id)
+    .returning('version'),
 );
 
 /** Changes a ticket's state, in its row too, and puts it in the feed again. The caller holds the ticket's lock. */
 export async function changeTicket(tx, ticket, changes) {
-  Object.assign(ticket, changes, { version: await nextVersion(tx, ticket.serviceId) });
-  await updateTicket(tx, ticket);
+  Object.assign(ticket, changes);
+  await countChange(tx, ticket);
+  Object.assign(ticket, await updateTicket(tx, ticket));
 }
 
 /** What a verdict shows of a ticket, and what a phone needs to keep its copy current. */
