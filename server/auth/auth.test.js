@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { assertRefused, PASSWORD } from '../../testing/company.js';
 import { onEachDatabase } from '../../testing/databases.js';
 import { startWorld, suiteWorld } from '../../testing/world.js';
+import { wireId } from '../http/wire.js';
+import { callersIn, MAX_READ_AT_ONCE } from './callers.js';
 import { FAILURE_LIMITS } from './throttle.js';
 import { TOKEN_LIFE_MS } from './tokens.js';
 
@@ -52,6 +54,33 @@ onEachDatabase('getting in', (dialect) => {
     await assertRefused(signIn(company, 'nobody@test.example', PASSWORD), 401, 'wrong_credentials');
     await company.ana.post('/auth/logout');
     await assertRefused(company.ana.call('GET', '/me'), 401, 'signed_out');
+  });
+
+  test('callers who arrive together are each known as themselves, or refused alone', async () => {
+    const callers = [['Bearer unheard-of', 'signed_out']];
+    for (const company of [await world.addCompany(), await world.addCompany()]) {
+      const enter = async ({ email }) => (await signIn(company, email, PASSWORD)).body;
+      const [ana, ben, gone] = await Promise.all([company.ana, company.ben, company.ben].map(enter));
+      await world.withToken(gone.token).post('/auth/logout');
+      callers.push(
+        [`Bearer ${ana.token}`, ana.user.id],
+        [`Bearer ${gone.token}`, 'signed_out'],
+        [`Bearer ${ben.token}`, ben.user.id],
+      );
+    }
+
+    const crowd = Array(MAX_READ_AT_ONCE).fill(callers).flat();
+    const callerOf = callersIn(world.store, world.now);
+    const known = crowd.map(([header]) =>
+      callerOf(header).then(
+        ({ id }) => wireId('user', id),
+        ({ code }) => code,
+      ),
+    );
+    assert.deepEqual(
+      await Promise.all(known),
+      crowd.map(([, who]) => who),
+    );
   });
 
   test('guessing one password locks that account at that address, for ten minutes, and nobody else', async () => {

@@ -13,17 +13,18 @@ const givesRows = (node) => SelectQueryNode.is(node) || Boolean(node.returning);
 /**
  * A query on a busy path, built and compiled once for each dialect. Building costs more than running.
  * @param {(db: object, $: object) => object} build gets Kysely, and `$.name` for each value to be bound later
- * @returns {(connection: object, values: object) => Promise<object | undefined>} runs it and gives its first row
+ * @returns {(connection: object, values: object) => Promise<unknown>} runs it and gives its first row, or `all` of them
  */
-export function prepared(build) {
+export function prepared(build, { all = false } = {}) {
   const compiled = {};
   return async (connection, values) => {
     const query = (compiled[connection.dialect] ??= build(connection.db, slots).compile());
     const parameters = query.parameters.map((slot) =>
       slot instanceof Slot ? (values[slot.name] ?? null) : slot,
     );
-    if (givesRows(query.query)) return (await connection.run(query.sql, parameters))[0];
-    connection.send(query.sql, parameters);
+    if (!givesRows(query.query)) return void connection.send(query.sql, parameters);
+    const rows = await connection.run(query.sql, parameters);
+    return all ? rows : rows[0];
   };
 }
 

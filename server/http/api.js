@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '#rules/refusal';
-import { userOfToken } from '../auth/tokens.js';
+import { callersIn } from '../auth/callers.js';
 import { checked } from './input.js';
 
 /**
@@ -29,9 +29,10 @@ export async function api(server, { routes, store, settings, clock }) {
     done();
   });
 
+  const callerOf = callersIn(store, clock);
   const admit = (access) =>
     async function (request, reply) {
-      request.user = await userOfToken(store, request.headers.authorization, clock());
+      request.user = await callerOf(request.headers.authorization);
       await limitRate.call(this, request, reply);
       if (access !== 'user') requireRole(request.user, access);
     };
